@@ -1,0 +1,32 @@
+import { openRuntime } from '../runtime';
+import type { Settings } from '../settings';
+import { delegate } from './control-socket';
+import { ownStore } from './ownership';
+import { withProgress } from './progress-bar';
+import { taskRunner, type TaskName, type TASKS } from './tasks';
+
+type Input<Name extends TaskName> = Parameters<(typeof TASKS)[Name]>[1];
+type Output<Name extends TaskName> = Awaited<ReturnType<(typeof TASKS)[Name]>>;
+
+/** Does a command's work here or, if a server has the embedded store open, in that server. */
+export function runTask<Name extends TaskName>(
+  settings: Settings,
+  name: Name,
+  input: Input<Name>,
+): Promise<Output<Name>> {
+  return withProgress(async (report) => {
+    const claim = await ownStore(settings, (owner) => {
+      return delegate(owner, { name, input }, report).then((answer) => {
+        if (!answer) report({ step: 'Waiting for another haabaan process', done: 0, total: null });
+        return answer;
+      });
+    });
+    if ('answer' in claim) return claim.answer.output;
+    try {
+      const runtime = await openRuntime(settings, claim.ownership.location);
+      return await taskRunner(runtime.services)({ name, input }, report).finally(runtime.close);
+    } finally {
+      await claim.ownership.release();
+    }
+  }) as Promise<Output<Name>>;
+}

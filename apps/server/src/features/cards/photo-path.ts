@@ -1,0 +1,11 @@
+import { crc32 } from 'node:zlib';
+
+/** Tells one advert's photos apart, whatever their order. */
+export function photoTag(sourceUrl: string): string {
+  return crc32(sourceUrl).toString(36);
+}
+
+/** Where our media store serves a source's photo. It names no URL, so the store fetches only what an advert lists. */
+export function photoPath(advertId: number, sourceUrl: string): string {
+  return `/api/media/${advertId}/${photoTag(sourceUrl)}`;
+}

@@ -1,0 +1,59 @@
+/** A set of positions, one bit each. */
+export type Bitset = Int32Array;
+
+export const emptyBitset = (positions: number): Bitset => new Int32Array((positions + 31) >>> 5);
+
+export function addBit(bits: Bitset, position: number): void {
+  bits[position >>> 5]! |= 1 << position;
+}
+
+export function hasBit(bits: Bitset, position: number): boolean {
+  return (bits[position >>> 5]! & (1 << position)) !== 0;
+}
+
+/** Makes the set exactly the positions from `start` up to `end`. */
+export function setRange(bits: Bitset, start: number, end: number): void {
+  bits.fill(0);
+  if (start >= end) return;
+  bits.fill(-1, start >>> 5, ((end - 1) >>> 5) + 1);
+  bits[start >>> 5]! &= -1 << start;
+  bits[(end - 1) >>> 5]! &= -1 >>> (31 - ((end - 1) & 31));
+}
+
+export function unite(bits: Bitset, other: Bitset): void {
+  for (let word = 0; word < bits.length; word++) bits[word]! |= other[word]!;
+}
+
+export function intersect(bits: Bitset, other: Bitset): void {
+  for (let word = 0; word < bits.length; word++) bits[word]! &= other[word]!;
+}
+
+export function countBits(bits: Bitset): number {
+  let count = 0;
+  for (let word = 0; word < bits.length; word++) {
+    let sums = bits[word]!;
+    if (sums === 0) continue;
+    sums -= (sums >>> 1) & 0x55555555;
+    sums = (sums & 0x33333333) + ((sums >>> 2) & 0x33333333);
+    count += Math.imul((sums + (sums >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+  }
+  return count;
+}
+
+/** The first member at or after a position, or -1. */
+export function bitFrom(bits: Bitset, position: number): number {
+  for (let word = position >>> 5, mask = -1 << position; word < bits.length; word++, mask = -1) {
+    const found = bits[word]! & mask;
+    if (found !== 0) return word * 32 + 31 - Math.clz32(found & -found);
+  }
+  return -1;
+}
+
+/** The last member before a position, or -1. */
+export function bitBefore(bits: Bitset, position: number): number {
+  for (let word = (position - 1) >> 5, mask = -1 >>> (31 - ((position - 1) & 31)); word >= 0; word--, mask = -1) {
+    const found = bits[word]! & mask;
+    if (found !== 0) return word * 32 + 31 - Math.clz32(found);
+  }
+  return -1;
+}

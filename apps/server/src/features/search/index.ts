@@ -1,0 +1,2 @@
+export { ReadModel } from './read-model';
+export { searchFeature } from './routes';

@@ -1,0 +1,116 @@
+import { conditionsOf, meetsConditions, type Conditions } from '@haabaan/core/filter-rule';
+import type { ListingFilters, Sort } from '@haabaan/core/filters';
+import { eachGently } from '../../breathe';
+import { bitBefore, bitFrom, countBits, hasBit, type Bitset } from './bitset';
+import { cheapestFirst, compareKeys, oldestFirst, type Entry, type SortKey } from './entry';
+import { FacetIndex } from './facet-index';
+import { countLeading, mergeSorted, sortGently } from './sorted';
+
+export interface Found {
+  entry: Entry;
+  key: SortKey;
+}
+
+export interface PageRequest {
+  sort: Sort;
+  limit: number;
+  after?: SortKey;
+  /** Listings to place at the price that they had when the scroll began. */
+  repriced?: ReadonlyMap<Entry, number>;
+}
+
+const priceKey = (entry: Entry): SortKey => ({ value: entry.price, id: entry.id });
+const ageKey = (entry: Entry): SortKey => ({ value: entry.firstSeenAt, id: entry.id });
+
+async function updated(order: Entry[], added: Entry[], compare: (a: Entry, b: Entry) => number): Promise<Entry[]> {
+  const kept: Entry[] = [];
+  await eachGently(order, (entry) => void (entry.position >= 0 && kept.push(entry)));
+  return mergeSorted(kept, await sortGently(added, compare), compare);
+}
+
+/** The active listings at one moment, sorted and indexed. Requests read one while the next is being made. */
+export class Snapshot {
+  private constructor(
+    readonly byPrice: Entry[],
+    private readonly byAge: Entry[],
+    /** From a place in age order to a place in price order, and back. */
+    private readonly positionOfAge: Int32Array,
+    private readonly ageOfPosition: Int32Array,
+    private readonly index: FacetIndex,
+  ) {}
+
+  /** Makes the snapshot that follows another, without the entries marked as replaced and with those added. */
+  static async after(previous: Snapshot | undefined, added: Entry[]): Promise<Snapshot> {
+    const byPrice = await updated(previous?.byPrice ?? [], added, cheapestFirst);
+    const byAge = await updated(previous?.byAge ?? [], added, oldestFirst);
+    const [positionOfAge, ageOfPosition] = [new Int32Array(byAge.length), new Int32Array(byAge.length)];
+    await eachGently(byPrice, (entry, position) => void (entry.position = position));
+    await eachGently(byAge, ({ position }, age) => {
+      positionOfAge[age] = position;
+      ageOfPosition[position] = age;
+    });
+    return new Snapshot(byPrice, byAge, positionOfAge, ageOfPosition, await FacetIndex.build(byPrice));
+  }
+
+  count(filters: ListingFilters): number {
+    return countBits(this.index.match(conditionsOf(filters)));
+  }
+
+  each(filters: ListingFilters, visit: (entry: Entry) => void): void {
+    const matches = this.index.match(conditionsOf(filters)).slice();
+    for (let at = bitFrom(matches, 0); at >= 0; at = bitFrom(matches, at + 1)) visit(this.byPrice[at]!);
+  }
+
+  page(filters: ListingFilters, request: PageRequest): { found: Found[]; total: number } {
+    const conditions = conditionsOf(filters);
+    const matches = this.index.match(conditions);
+    const total = countBits(matches);
+    const found =
+      request.sort === 'newest' ? this.newest(matches, total, request) : this.priced(matches, conditions, request);
+    return { found, total };
+  }
+
+  private newest(matches: Bitset, total: number, { after, limit }: PageRequest): Found[] {
+    const { byAge, positionOfAge, ageOfPosition } = this;
+    const end = after ? countLeading(byAge, (entry) => compareKeys(ageKey(entry), after) < 0) : byAge.length;
+    const ages: number[] = [];
+    if (total * total > limit * byAge.length) {
+      for (let age = end - 1; age >= 0 && ages.length < limit; age--) {
+        if (hasBit(matches, positionOfAge[age]!)) ages.push(age);
+      }
+    } else {
+      // With few matches it is quicker to keep the newest of them than to walk past everything else.
+      for (let at = bitFrom(matches, 0); at >= 0; at = bitFrom(matches, at + 1)) {
+        const age = ageOfPosition[at]!;
+        if (age >= end || (ages.length === limit && age < ages[limit - 1]!)) continue;
+        let slot = Math.min(ages.length, limit - 1);
+        for (; slot > 0 && ages[slot - 1]! < age; slot--) ages[slot] = ages[slot - 1]!;
+        ages[slot] = age;
+      }
+    }
+    return ages.map((age) => ({ entry: byAge[age]!, key: ageKey(byAge[age]!) }));
+  }
+
+  private priced(matches: Bitset, conditions: Conditions, { sort, after, limit, repriced }: PageRequest): Found[] {
+    const rising = sort === 'price_asc';
+    const inOrder = (a: SortKey, b: SortKey): number => (rising ? compareKeys(a, b) : compareKeys(b, a));
+    const isAhead = (key: SortKey): boolean => !after || inOrder(key, after) > 0;
+    const step = (at: number): number => (rising ? bitFrom(matches, at + 1) : bitBefore(matches, at));
+    const boundary = countLeading(this.byPrice, (entry) => isAhead(priceKey(entry)) !== rising);
+
+    const found: Found[] = [];
+    for (let at = step(rising ? boundary - 1 : boundary); at >= 0 && found.length < limit; at = step(at)) {
+      const entry = this.byPrice[at]!;
+      if (!repriced?.has(entry)) found.push({ entry, key: priceKey(entry) });
+    }
+    if (!repriced?.size) return found;
+
+    const last = found[limit - 1]?.key;
+    for (const [entry, value] of repriced) {
+      const key = { value, id: entry.id };
+      const onPage = isAhead(key) && (!last || inOrder(key, last) < 0);
+      if (onPage && meetsConditions(entry, conditions)) found.push({ entry, key });
+    }
+    return found.sort((a, b) => inOrder(a.key, b.key)).slice(0, limit);
+  }
+}

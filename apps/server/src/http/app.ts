@@ -1,0 +1,74 @@
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import type { Feature } from '../feature';
+import type { Services } from '../services';
+import { answerError, Refusal } from './refusal';
+import { contentSecurityPolicy } from './security-headers';
+import { acceptSockets } from './sockets';
+import { serveWebsite } from './website';
+
+export const MAX_BODY_BYTES = 64 * 1024;
+
+/** The API, the website and the sockets, not yet listening. */
+export async function buildApp(services: Services, features: Feature[]): Promise<FastifyInstance> {
+  const { settings } = services;
+  const app = Fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    disableRequestLogging: true,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 30_000,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    frameworkErrors: answerError,
+  });
+  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler).setErrorHandler(answerError);
+
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: contentSecurityPolicy(settings) },
+    strictTransportSecurity: settings.production,
+    // Google's sign-in window hands its answer back to the page that opened it.
+    crossOriginOpenerPolicy: false,
+    referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
+  });
+  await app.register(cookie);
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false, zlibOptions: { level: 1 } });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Haabaan', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  await app.register(
+    async (api) => {
+      if (settings.rateLimitPerMinute > 0) {
+        await api.register(rateLimit, {
+          max: settings.rateLimitPerMinute,
+          timeWindow: 60_000,
+          errorResponseBuilder: (_, { after }) =>
+            new Refusal(429, 'rate_limited', `Too many calls. Try again in ${after}.`),
+        });
+      }
+      api.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+      for (const feature of features) await feature.routes?.(api.withTypeProvider<ZodTypeProvider>(), services);
+    },
+    { prefix: '/api' },
+  );
+  for (const feature of features) await feature.pages?.(app, services);
+  await serveWebsite(app);
+
+  acceptSockets(app.server, services, features);
+  // Closing the transport, unlike a disconnect, makes clients reconnect to another server.
+  app.addHook('preClose', async () => void services.io.engine.close());
+  return app;
+}
