@@ -1,0 +1,47 @@
+import type { InactiveReason } from '@haabaan/core/vocabulary';
+
+/** Rows refused for one reason, with the first few row numbers. */
+export interface RefusedRows {
+  reason: string;
+  count: number;
+  rows: number[];
+}
+
+export type RemovedByReason = Partial<Record<InactiveReason, number>>;
+
+/** What one run did with one source. Every count is of adverts. */
+export interface SourceSummary {
+  portal: string;
+  /** `dropped` is a source that the sources file no longer names. */
+  outcome: 'good' | 'held' | 'failed' | 'dropped';
+  error: string | null;
+  added: number;
+  /** Those of the added that joined another portal's advert of the same home. */
+  merged: number;
+  /** Those of the added that took the place of one that vanished. */
+  reposted: number;
+  changed: number;
+  unchanged: number;
+  returned: number;
+  removed: RemovedByReason;
+  /** Removals that wait for more evidence. */
+  held: number;
+  refused: number;
+  refusals: RefusedRows[];
+  linksChecked: number;
+}
+
+export interface RunSummary {
+  at: string;
+  dryRun: boolean;
+  sources: SourceSummary[];
+}
+
+export function emptySummary(portal: string, outcome: SourceSummary['outcome']): SourceSummary {
+  const counts = { added: 0, merged: 0, reposted: 0, changed: 0, unchanged: 0, returned: 0 };
+  return { portal, outcome, error: null, ...counts, removed: {}, held: 0, refused: 0, refusals: [], linksChecked: 0 };
+}
+
+export function countRemoval({ removed }: SourceSummary, reason: InactiveReason, count = 1): void {
+  if (count > 0) removed[reason] = (removed[reason] ?? 0) + count;
+}
