@@ -1,3 +1,2 @@
-import type { Feature } from '../../feature';
-
-export const listingFeature: Feature = {};
+export { loadListing } from './load-listing';
+export { listingFeature } from './routes';
