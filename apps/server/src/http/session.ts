@@ -7,6 +7,10 @@ import { Refusal } from './refusal';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 
+export function notSignedIn(): Refusal {
+  return new Refusal(401, 'unauthorized', 'Sign in first.');
+}
+
 export function signAccessToken({ signingKey, now }: Services, member: Member): Promise<string> {
   return new SignJWT({ sid: member.sessionId })
     .setProtectedHeader({ alg: 'HS256' })
@@ -21,11 +25,14 @@ export async function memberOfToken({ db, signingKey, now }: Services, token: st
     algorithms: ['HS256'],
     currentDate: now(),
   }).catch(() => null);
-  if (!verified) return null;
+  return verified && memberOfSession({ db }, verified.payload.sid);
+}
+
+export async function memberOfSession({ db }: Pick<Services, 'db'>, sessionId: string): Promise<Member | null> {
   const [member] = await db
     .select({ id: sessions.userId, sessionId: sessions.id })
     .from(sessions)
-    .where(eq(sessions.id, verified.payload.sid));
+    .where(eq(sessions.id, sessionId));
   return member ?? null;
 }
 
@@ -33,7 +40,7 @@ export async function memberOfToken({ db, signingKey, now }: Services, token: st
 export async function requireMember(services: Services, request: FastifyRequest): Promise<Member> {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const member = token ? await memberOfToken(services, token) : null;
-  if (!member) throw new Refusal(401, 'unauthorized', 'Sign in first.');
+  if (!member) throw notSignedIn();
   return member;
 }
 

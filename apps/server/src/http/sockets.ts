@@ -1,9 +1,20 @@
 import type { Server as HttpServer } from 'node:http';
 import type { Feature } from '../feature';
-import type { Services } from '../services';
-import { memberOfToken } from './session';
+import type { MemberSocket, Services } from '../services';
+import { memberOfSession, memberOfToken } from './session';
 
 export const MAX_SOCKET_MESSAGE_BYTES = 16 * 1024;
+export const MAX_SOCKET_MESSAGES_PER_MINUTE = 120;
+export const MAX_SOCKETS_PER_MEMBER = 50;
+
+function limitMessageRate(socket: MemberSocket): void {
+  let [windowEnds, count] = [0, 0];
+  socket.use((_, next) => {
+    if (performance.now() > windowEnds) [windowEnds, count] = [performance.now() + 60_000, 0];
+    if (++count > MAX_SOCKET_MESSAGES_PER_MINUTE) socket.disconnect(true);
+    else next();
+  });
+}
 
 /** Lets members connect with `auth: { token }`. */
 export function acceptSockets(server: HttpServer, services: Services, features: Feature[]): void {
@@ -13,14 +24,27 @@ export function acceptSockets(server: HttpServer, services: Services, features: 
     const { token } = socket.handshake.auth as { token?: unknown };
     memberOfToken(services, typeof token === 'string' ? token : '').then(
       (member) => {
+        if (!member) return next(new Error('unauthorized'));
+        const open = io.sockets.adapter.rooms.get(member.id)?.size ?? 0;
         socket.data.member = member;
-        next(member ? undefined : new Error('unauthorized'));
+        next(open < MAX_SOCKETS_PER_MEMBER ? undefined : new Error('too_many_connections'));
       },
       () => next(new Error('unreachable')),
     );
   });
   io.on('connection', (socket) => {
-    void socket.join([socket.data.member.id, socket.data.member.sessionId]);
+    const { id, sessionId } = socket.data.member;
+    void socket.join([id, sessionId]);
+    limitMessageRate(socket);
     for (const feature of features) feature.socket?.(socket, services);
+    // A sign-out between the token's check and the joining of the rooms would have missed this socket.
+    services.inBackground('confirming a session', async () => {
+      if (!(await memberOfSession(services, sessionId))) socket.disconnect(true);
+    });
   });
+}
+
+/** Ends the sockets of a member or of one session, on every server. */
+export function endSockets({ io }: Services, memberOrSessionId: string): void {
+  io.in(memberOrSessionId).disconnectSockets(true);
 }

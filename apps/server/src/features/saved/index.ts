@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { savedRoutes } from './routes';
 
-export const savedFeature: Feature = {};
+export const savedFeature: Feature = { routes: savedRoutes };
