@@ -1,0 +1,69 @@
+import { nameKey } from '@haabaan/core/places';
+import { distance } from 'fastest-levenshtein';
+import { isAny, isThai, type Meaning, type Token } from './token';
+
+const SAME_SOUND = ['สศษซ', 'ทธฑฒถฐ', 'นณ', 'ลฬ', 'พภ', 'ไใ', 'ดฎ', 'ตฏ', 'คฆ'];
+const MAX_TOKENS_IN_A_NAME = 5;
+
+/** Drops what is most often mistyped: tone marks, silent letters and the choice among letters of one sound. */
+function soundOf(text: string): string {
+  const bare = nameKey(text).replace(/.[ิุ]?์|[็-๋ๆ]/g, '');
+  return bare.replace(/[ก-ไ]/g, (letter) => SAME_SOUND.find((group) => group.includes(letter))?.[0] ?? letter);
+}
+
+const lettersOf = (text: string): string => [...text].sort().join('');
+
+/** Edits between two spellings, where two letters that changed places count as one. */
+function slipsBetween(a: string, b: string): number {
+  const edits = distance(a, b);
+  return edits === 2 && lettersOf(a) === lettersOf(b) ? 1 : edits;
+}
+
+/** Finds what a mistyped word or name was meant to be. */
+export class Typos {
+  private readonly byInitial = new Map<string, { sound: string; meaning: Meaning; slips: number }[]>();
+
+  add(phrase: string, meaning: Meaning): void {
+    const sound = soundOf(phrase);
+    const isPlace = meaning.kind === 'place';
+    if (sound.length < (isPlace ? 4 : 5)) return;
+    // Short words lie too close to other real words: "rent" to "rest", "house" to "horse".
+    const slips = sound.length >= 9 ? 2 : Number(isPlace ? sound.length >= 5 : sound.length >= 6);
+    const alike = this.byInitial.get(sound[0]!) ?? this.byInitial.set(sound[0]!, []).get(sound[0]!)!;
+    alike.push({ sound, meaning, slips });
+  }
+
+  /** Replaces each stretch that holds an unknown word and is nearly a known phrase. */
+  mend(tokens: Token[]): Token[] {
+    const mended = [...tokens];
+    for (let at = 0; at < mended.length; at++) {
+      const best = mended[at]!.kind === 'unknown' && this.bestAround(mended, at);
+      if (!best) continue;
+      const [first, last] = [mended[best.from]!, mended[best.to - 1]!];
+      mended.splice(best.from, best.to - best.from, { ...first, ...best.meaning, end: last.end });
+      at = best.from;
+    }
+    return mended;
+  }
+
+  private bestAround(tokens: Token[], at: number): { from: number; to: number; meaning: Meaning } | undefined {
+    const thai = isThai(tokens[at]!.text);
+    const joins = (token?: Token): boolean => !!token && /\p{L}/u.test(token.text) && isThai(token.text) === thai;
+    let best;
+    let bestScore = 0;
+    for (let from = at; from > at - 3 && joins(tokens[from]); from--) {
+      for (let to = at + 1; to <= from + MAX_TOKENS_IN_A_NAME && joins(tokens[to - 1]); to++) {
+        const stretch = tokens.slice(from, to);
+        const typed = soundOf(stretch.map(({ text }) => text).join(''));
+        for (const { sound, meaning, slips } of this.byInitial.get(typed[0] ?? '') ?? []) {
+          if (Math.abs(sound.length - typed.length) > slips) continue;
+          if (meaning.kind !== 'place' && stretch.some((token) => isAny(token, 'place'))) continue;
+          const made = slipsBetween(typed, sound);
+          const score = Math.min(typed.length, sound.length) - 2 * made;
+          if (made <= slips && score > bestScore) [best, bestScore] = [{ from, to, meaning }, score];
+        }
+      }
+    }
+    return best;
+  }
+}
