@@ -1,1 +1,3 @@
-export {};
+export { AppFrame } from './app-frame';
+export { CrashedPage, UnknownPage } from './dead-ends';
+export { TabPill } from './tab-pill';

@@ -1,0 +1,1 @@
+export { FindHomes as default } from '@/features/search';

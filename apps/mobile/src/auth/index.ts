@@ -1,0 +1,2 @@
+export const useMember = (): { id: string } | null => null;
+export const whenSignedIn = (_action: () => void): void => {};

@@ -1,0 +1,1 @@
+export const useAskConcierge = (): ((listingId: string) => void) => () => {};

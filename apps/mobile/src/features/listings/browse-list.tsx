@@ -1,0 +1,113 @@
+import type { ListingCard } from '@haabaan/core/listing';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useT } from '@/i18n';
+import { useOnline, useTabsClearance } from '@/lib';
+import { colors } from '@/theme';
+import { Loading, RetryRow } from '@/ui';
+import { HomeCard } from './home-card';
+import { PullToRefresh } from './pull-to-refresh';
+
+/** The part of a TanStack query, plain or infinite, that the list needs. */
+interface Source {
+  isPending: boolean;
+  isError: boolean;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+  hasNextPage?: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage?: () => Promise<unknown>;
+}
+
+interface Props {
+  listings: readonly ListingCard[];
+  query: Source;
+  empty: ReactElement;
+  /** Scrolls with the cards. */
+  header?: ReactElement;
+  renderCard?: (listing: ListingCard) => ReactElement;
+}
+
+const NARROWEST_CELL = 296;
+// Half the gap between cards: each cell and the list itself are padded by it, since FlashList ignores `gap`.
+const HALF_GAP = 8;
+
+function Placeholders({ columns }: { columns: number }): ReactElement {
+  const t = useT();
+  return (
+    <View role="progressbar" aria-label={t('common.loading')} className="flex-row flex-wrap">
+      {Array.from({ length: columns * 2 }, (_, index) => (
+        <View key={index} style={{ width: `${100 / columns}%`, padding: HALF_GAP }}>
+          <View className="overflow-hidden rounded-card bg-card web:motion-safe:animate-pulse">
+            <View className="aspect-[3/2] w-full bg-recess" />
+            <View className="gap-3 p-4">
+              <View className="h-6 w-1/2 rounded-full bg-recess" />
+              <View className="h-4 w-4/5 rounded-full bg-recess" />
+              <View className="h-4 w-2/5 rounded-full bg-recess" />
+              <View className="h-4 w-3/5 rounded-full bg-recess" />
+            </View>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The one list of listings: as many columns as fit, with loading, paging, refreshing and the Retry row. */
+export function BrowseList({ listings, query, empty, header, renderCard }: Props): ReactElement {
+  const t = useT();
+  const online = useOnline();
+  const clearance = useTabsClearance();
+  const [columns, setColumns] = useState(1);
+  const failed = query.isError && !query.isFetching && online;
+  const loadMore = (): void => {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage?.();
+  };
+
+  let footer = null;
+  if (failed && query.isFetchNextPageError) footer = <RetryRow onRetry={loadMore} className="m-2" />;
+  else if (query.hasNextPage && online)
+    footer = <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} className="m-6" />;
+
+  let blank: ReactElement | null = empty;
+  if (failed) blank = null;
+  else if (query.isPending || query.isError) blank = online ? <Placeholders columns={columns} /> : <Loading />;
+
+  return (
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen behind another has no width on the website.
+        if (layout.width > 0) setColumns(Math.max(1, Math.floor((layout.width - 2 * HALF_GAP) / NARROWEST_CELL)));
+      }}
+    >
+      <FlashList
+        testID="browse-list"
+        data={listings}
+        numColumns={columns}
+        keyExtractor={(listing) => listing.id}
+        renderItem={({ item }) => (
+          <View className="grow" style={{ padding: HALF_GAP }}>
+            {renderCard ? renderCard(item) : <HomeCard listing={item} />}
+          </View>
+        )}
+        ListHeaderComponent={
+          <View style={{ paddingHorizontal: HALF_GAP }}>
+            {header}
+            {failed && !query.isFetchNextPageError && <RetryRow onRetry={query.refetch} className="my-2" />}
+          </View>
+        }
+        ListEmptyComponent={blank}
+        ListFooterComponent={footer}
+        onEndReached={loadMore}
+        onEndReachedThreshold={2}
+        drawDistance={600}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: HALF_GAP, paddingBottom: clearance }}
+      />
+    </View>
+  );
+}

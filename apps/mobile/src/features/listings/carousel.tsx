@@ -1,0 +1,74 @@
+import { clsx } from 'clsx';
+import { useRef, useState, type ReactElement } from 'react';
+import { Platform, Pressable, ScrollView, View } from 'react-native';
+import { useT } from '@/i18n';
+import { useDesktop } from '@/lib';
+import { IconButton, Photo, Text } from '@/ui';
+
+interface Props {
+  photos: string[];
+  title: string;
+  onPress: () => void;
+}
+
+/** Swipeable photos that fill their parent. Only the first is fetched until someone reaches for the next. */
+export function Carousel({ photos, title, onPress }: Props): ReactElement {
+  const t = useT();
+  const desktop = useDesktop();
+  const scroller = useRef<ScrollView>(null);
+  const width = useRef(0);
+  const [index, setIndex] = useState(0);
+  const [reached, setReached] = useState(false);
+  const pages = photos.length > 0 ? photos : [undefined];
+
+  const arrow = (step: 1 | -1): ReactElement => (
+    <IconButton
+      kind="overlay"
+      icon={step > 0 ? 'chevron-forward' : 'chevron-back'}
+      label={t(step > 0 ? 'listings.nextPhoto' : 'listings.previousPhoto')}
+      tabIndex={-1}
+      onPress={() => scroller.current?.scrollTo({ x: (index + step) * width.current })}
+      className={clsx('absolute top-1/2 -mt-[22px] opacity-0 group-hover:opacity-100', step > 0 ? 'right-2' : 'left-2')}
+    />
+  );
+
+  return (
+    <View className={clsx('flex-1', desktop && 'group')} onPointerEnter={() => setReached(true)}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        // The website snaps with CSS, since its own paging wraps each page in a box of no width.
+        pagingEnabled={Platform.OS !== 'web'}
+        className="web:snap-x web:snap-mandatory web:overscroll-x-contain"
+        {...(pages.length > 1 && { role: 'group', 'aria-label': t('listings.photos', { title }), tabIndex: 0 })}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        contentContainerStyle={{ width: `${pages.length * 100}%` }}
+        onLayout={({ nativeEvent }) => void (width.current = nativeEvent.layout.width)}
+        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+          setReached(true);
+          setIndex(Math.round(contentOffset.x / layoutMeasurement.width) || 0);
+        }}
+      >
+        {pages.map((path, page) => (
+          <Pressable
+            key={page}
+            accessible={false}
+            tabIndex={-1}
+            onPress={onPress}
+            className="flex-1 bg-recess web:snap-start web:snap-always"
+          >
+            {Math.abs(page - index) <= Number(reached) && <Photo path={path} className="flex-1" />}
+          </Pressable>
+        ))}
+      </ScrollView>
+      {desktop && index > 0 && arrow(-1)}
+      {desktop && index < pages.length - 1 && arrow(1)}
+      {pages.length > 1 && (
+        <View className="pointer-events-none absolute bottom-3 right-3 rounded-full bg-black/60 px-2.5 py-1">
+          <Text variant="caption" weight="semibold">{`${index + 1}/${pages.length}`}</Text>
+        </View>
+      )}
+    </View>
+  );
+}

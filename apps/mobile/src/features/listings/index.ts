@@ -1,0 +1,5 @@
+export { BrowseList } from './browse-list';
+export { Price } from './facts';
+export { HeartSlot } from './heart-slot';
+export { HomeCard, listingPath } from './home-card';
+export { MiniCard } from './mini-card';

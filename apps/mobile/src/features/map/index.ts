@@ -1,0 +1,3 @@
+import type { ListingFilters } from '@haabaan/core/filters';
+
+export const ResultsMap = (_: { filters: ListingFilters }): null => null;

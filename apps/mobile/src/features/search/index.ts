@@ -1,0 +1,1 @@
+export { FindHomes } from './search-screen';

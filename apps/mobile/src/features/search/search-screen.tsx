@@ -1,0 +1,119 @@
+import { NO_FILTERS, type ListingFilters } from '@haabaan/core/filters';
+import { clsx } from 'clsx';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSite } from '@/api/listings';
+import { AiSearchBox, InterpretationHeader } from '@/features/ai-search';
+import { describeFilters } from '@/features/filters';
+import { BrowseList } from '@/features/listings';
+import { ResultsMap } from '@/features/map';
+import { SaveAsWatch } from '@/features/watches';
+import { useLanguage, useT } from '@/i18n';
+import { useDesktop, useTabsClearance } from '@/lib';
+import { Blank, Button, Icon, Screen, Text, useTopInset } from '@/ui';
+import { useFilterPanel } from './filter-panel';
+import { FilterButton, FilterRail } from './filter-rail';
+import { PortalTicker } from './portal-ticker';
+import { useResults } from './results';
+import { useSearch } from './search-state';
+import { SortButton } from './sort-button';
+
+function SampleNotice(): ReactElement | null {
+  const t = useT();
+  if (!useSite().data?.sampleMarket) return null;
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Icon name="flask-outline" size={14} tone="warning" />
+      <Text variant="caption" tone="warning" className="shrink">
+        {t('search.sample')}
+      </Text>
+    </View>
+  );
+}
+
+export function FindHomes(): ReactElement {
+  const t = useT();
+  const language = useLanguage();
+  const desktop = useDesktop();
+  const top = useTopInset();
+  const clearance = useTabsClearance();
+  const [search, change] = useSearch();
+  const { filters, sort } = search;
+  const fields = { filters, onChange: (next: ListingFilters) => change({ filters: next }) };
+  const [panel, openPanel] = useFilterPanel(fields);
+  const { listings, total, query } = useResults(search);
+  const [mapChoice, setMapChoice] = useState<boolean>();
+  const mapShown = mapChoice ?? desktop;
+  const narrowed = describeFilters({ ...filters, deal: null }, language).length > 0;
+
+  const mapToggle = {
+    icon: mapShown ? (desktop ? 'grid-outline' : 'list') : 'map-outline',
+    label: t(mapShown ? 'search.list' : 'search.map'),
+    onPress: () => setMapChoice(!mapShown),
+  } as const;
+
+  const header = (
+    <View className="pt-1">
+      <InterpretationHeader {...fields} />
+      <View className="-mr-3 flex-row flex-wrap items-center">
+        <Text variant={desktop ? 'heading' : 'callout'} weight="semibold" level={1} aria-live="polite" className="grow">
+          {total === undefined ? t('tabs.search') : t('search.count', { count: total })}
+        </Text>
+        <SaveAsWatch filters={filters} />
+        <SortButton sort={sort} onChange={(next) => change({ sort: next })} />
+        {desktop && <Button small kind="quiet" {...mapToggle} />}
+      </View>
+      <SampleNotice />
+    </View>
+  );
+  const empty = narrowed ? (
+    <Blank
+      icon="search-outline"
+      title={t('search.none')}
+      message={t('search.noneHint')}
+      action={{ label: t('search.clear'), onPress: () => fields.onChange({ ...NO_FILTERS, deal: filters.deal }) }}
+    />
+  ) : (
+    <Blank icon="home-outline" title={t('search.noneYet')} message={t('search.noneYetHint')} />
+  );
+
+  return (
+    <Screen bare width="full" title={t('tabs.search')}>
+      <View className="border-b border-line pb-1.5" style={{ paddingTop: top }}>
+        <View className="flex-row items-center pl-4 pr-1">
+          <PortalTicker />
+          {!desktop && <Button small kind="quiet" icon="pulse" label={t('tabs.pulse')} href="/pulse" />}
+        </View>
+        <View className={desktop ? 'flex-row items-start pb-1.5' : 'gap-1.5'}>
+          <View className={clsx('flex-row items-start gap-2 pl-4', desktop ? 'w-[36%] max-w-xl' : 'pr-4')}>
+            <View className="flex-1">
+              <AiSearchBox {...fields} />
+            </View>
+            <FilterButton filters={filters} onOpen={openPanel} />
+          </View>
+          <View className={clsx(desktop && 'flex-1')}>
+            <FilterRail {...fields} onOpen={openPanel} />
+          </View>
+        </View>
+      </View>
+      <View className="flex-1 flex-row">
+        {(desktop || !mapShown) && (
+          // A new search is a new list, which starts at its top.
+          <BrowseList key={JSON.stringify(search)} listings={listings} query={query} header={header} empty={empty} />
+        )}
+        {mapShown && (
+          <View className={desktop ? 'w-[36%] border-l border-line' : 'flex-1'}>
+            {!desktop && <View className="px-4 pb-1">{header}</View>}
+            <ResultsMap filters={filters} />
+          </View>
+        )}
+      </View>
+      {!desktop && (
+        <View className="absolute self-center" style={{ bottom: clearance }}>
+          <Button small className="!rounded-full !px-5" {...mapToggle} />
+        </View>
+      )}
+      {panel}
+    </Screen>
+  );
+}

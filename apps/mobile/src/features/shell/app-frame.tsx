@@ -1,0 +1,54 @@
+import { useFonts } from 'expo-font';
+import { DarkTheme, SplashScreen, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ServerData } from '@/api/query-provider';
+import { useLanguage } from '@/i18n';
+import { useDesktop } from '@/lib';
+import { colors, typefaces } from '@/theme';
+import { ConfirmHost, iconFont, ToastHost } from '@/ui';
+import { OfflineStrip } from './offline-strip';
+import { TopNavigation } from './top-navigation';
+
+const FONTS = { ...typefaces, ...iconFont };
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page, card: colors.page } };
+
+void SplashScreen.preventAutoHideAsync();
+
+/** What surrounds every screen. */
+export function AppFrame({ children }: PropsWithChildren): ReactElement {
+  const language = useLanguage();
+  const desktop = useDesktop();
+  const [loaded, failure] = useFonts(FONTS);
+  const ready = loaded || !!failure;
+
+  useEffect(() => {
+    if (ready) void SplashScreen.hideAsync();
+  }, [ready]);
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+      <StatusBar style="light" />
+      <ThemeProvider value={THEME}>
+        <ServerData>
+          {ready && (
+            <>
+              <OfflineStrip />
+              {desktop && <TopNavigation />}
+              <View role="main" className="flex-1">
+                {children}
+              </View>
+              <ToastHost />
+              <ConfirmHost />
+            </>
+          )}
+        </ServerData>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,3 @@
+import type { ListingFilters } from '@haabaan/core/filters';
+
+export const SaveAsWatch = (_: { filters: ListingFilters }): null => null;

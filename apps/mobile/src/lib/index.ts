@@ -1,0 +1,3 @@
+export * from './online';
+export * from './settled';
+export * from './window';

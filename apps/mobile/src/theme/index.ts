@@ -1,0 +1,4 @@
+import './website-styles';
+
+export * from './tokens';
+export * from './typefaces';

@@ -1,0 +1,2 @@
+/** Only the website has a style sheet of its own. */
+export {};

@@ -1,0 +1,27 @@
+html {
+  scrollbar-color: var(--outline) transparent;
+  -webkit-tap-highlight-color: transparent;
+}
+
+:focus-visible {
+  outline: 2px solid var(--link);
+  outline-offset: -2px;
+}
+
+/* A field's frame shows its focus. */
+input:focus-visible,
+textarea:focus-visible {
+  outline: none;
+}
+
+[data-tap] {
+  transition:
+    transform 120ms ease-out,
+    filter 120ms;
+}
+
+@media (hover: hover) {
+  [data-tap='on']:hover {
+    filter: brightness(1.2);
+  }
+}
