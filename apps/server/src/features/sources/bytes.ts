@@ -1,0 +1,54 @@
+import { pipeline, Readable } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+import { SourceError } from './contract';
+
+export type Bytes = AsyncIterable<Uint8Array>;
+
+export async function* capped(bytes: Bytes, maxBytes: number, tooLarge: () => Error): Bytes {
+  let total = 0;
+  for await (const chunk of bytes) {
+    total += chunk.length;
+    if (total > maxBytes) throw tooLarge();
+    yield chunk;
+  }
+}
+
+/** Fails on a stream that stops early, which `fetch` would let pass as a whole one. */
+export function gunzipped(bytes: Bytes): Bytes {
+  // A fault on either side destroys the returned stream, so its reader gets the error.
+  return pipeline(Readable.from(bytes), createGunzip({ chunkSize: 64 * 1024 }), () => {});
+}
+
+const GZIP_FIRST_BYTE = 0x1f;
+
+/** The content of a plain or a `.gz` file. No text starts with gzip's first byte. */
+export async function* unpacked(bytes: Bytes): Bytes {
+  const chunks = bytes[Symbol.asyncIterator]();
+  try {
+    const first = await chunks.next();
+    if (first.done) return;
+    const whole = (async function* (): Bytes {
+      yield first.value;
+      yield* { [Symbol.asyncIterator]: () => chunks };
+    })();
+    yield* first.value[0] === GZIP_FIRST_BYTE ? gunzipped(whole) : whole;
+  } finally {
+    // Not awaited: behind a read that is still pending, it ends only when the source does.
+    chunks.return?.().catch(() => {});
+  }
+}
+
+export async function* decoded(bytes: Bytes): AsyncIterable<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const decode = (chunk: Uint8Array | undefined, fault: string): string => {
+    try {
+      return decoder.decode(chunk, { stream: chunk !== undefined });
+    } catch {
+      throw new SourceError(fault);
+    }
+  };
+  for await (const chunk of bytes) {
+    yield decode(chunk, 'It is not UTF-8 text. Export it as UTF-8; in Excel, save it as "CSV UTF-8"');
+  }
+  yield decode(undefined, 'It is cut short, or not UTF-8: it ends in the middle of a character');
+}

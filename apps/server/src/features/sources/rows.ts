@@ -1,0 +1,67 @@
+import { hash } from 'node:crypto';
+import { AdvertReader } from './advert';
+import { SourceError, type ReadContext, type SourceRow } from './contract';
+import type { RawAdvert } from './fields';
+import { LIMITS } from './limits';
+import { sourceOrigin, type Source } from './source';
+
+/** Raise this when the same row would now give other facts, so that stored adverts are read again. */
+const READING_RULES = 1;
+const BATCH_ROWS = 1000;
+
+export const digest = (text: string): string => hash('sha1', text, 'base64url').slice(0, 16);
+
+/** Collects what a format finds, skips rows that have not changed, and hands the rest on in batches. */
+export class Rows {
+  /** Changes whenever the source's settings would make a row mean something else. */
+  readonly mapping: string;
+  private readonly adverts: AdvertReader;
+  private readonly refsByFingerprint = new Map<string, string>();
+  private batch: SourceRow[] = [];
+  private count = 0;
+
+  constructor(
+    source: Source,
+    private readonly context: ReadContext,
+  ) {
+    const { format, columns, defaults, monthFirst } = source;
+    this.mapping = digest(JSON.stringify([READING_RULES, format, columns, defaults, monthFirst, sourceOrigin(source)]));
+    this.adverts = new AdvertReader(source);
+    for (const [ref, fingerprint] of context.known) this.refsByFingerprint.set(fingerprint, ref);
+  }
+
+  fingerprint(rawText: string): string {
+    return digest(this.mapping + rawText);
+  }
+
+  /** Counts the row as unchanged if its fingerprint is a known one. */
+  recall(row: number, fingerprint: string): boolean {
+    const ref = this.refsByFingerprint.get(fingerprint);
+    if (ref !== undefined) this.push({ kind: 'unchanged', row, ref });
+    return ref !== undefined;
+  }
+
+  add(row: number, raw: RawAdvert, fingerprint = this.fingerprint(JSON.stringify(raw))): void {
+    if (!this.recall(row, fingerprint)) this.push(this.adverts.read(row, fingerprint, raw));
+  }
+
+  refuse(row: number, raw: RawAdvert, reason: string): void {
+    this.push({ kind: 'refused', row, ref: this.adverts.refOf(raw), reason });
+  }
+
+  push(row: SourceRow): void {
+    if (++this.count > LIMITS.rows) throw new SourceError(`It has more than ${LIMITS.rows} rows`);
+    this.batch.push(row);
+  }
+
+  async flushIfFull(): Promise<void> {
+    if (this.batch.length >= BATCH_ROWS) await this.flush();
+  }
+
+  async flush(): Promise<void> {
+    this.context.signal.throwIfAborted();
+    const batch = this.batch.sort((a, b) => a.row - b.row);
+    this.batch = [];
+    if (batch.length > 0) await this.context.onRows(batch);
+  }
+}

@@ -1,0 +1,122 @@
+import { comparablePrice, MAX_PRICE_THB } from '@haabaan/core/money';
+import type { Deal, RentPeriod } from '@haabaan/core/vocabulary';
+import { Unreadable } from '../fields';
+import { NUMBER, readNumber, withThaiAmountsInDigits } from './numbers';
+import { AREA_UNIT, squareMetresIn } from './size';
+import { folded, quoted, remembering } from './text';
+
+export interface Price {
+  priceThb: number;
+  rentPeriod: RentPeriod | null;
+}
+
+export interface PriceSetting {
+  deal: Deal;
+  currency: string;
+  period: string;
+  /** What a price per square metre, and one per wah or rai, is multiplied by. */
+  floorM2: number | null;
+  landM2: number | null;
+}
+
+const LOWEST: Record<Deal, number> = { sale: 50_000, rent: 500 };
+
+const BAHT = /^(?:thb|฿|(?:thai )?baht|bath|บาท|บ\.?|764)$/;
+const FOREIGN =
+  /[$€£¥₽₹₩元]|(?<![a-z])(?:usd|eur|gbp|aud|cad|chf|cny|rmb|hkd|jpy|myr|rub|sgd|inr|aed|sek|nok|dkk|nzd|krw|btc|usdt|(?:euro|dollar|pound|rouble|ruble)s?|yuan|yen)(?![a-z])|ดอลลาร์|ยูโร|หยวน|ปอนด์|เหรียญ|руб/;
+const PER_AREA = new RegExp(`(?:/|per |ต่อ) ?(${AREA_UNIT})|(${AREA_UNIT}) ?ละ|\\b(psm)\\b`);
+const AMOUNT = new RegExp(
+  String.raw`(${NUMBER}) ?(?:(k)(?:thb|b)?(?![a-z])|(m(?:illions?|ill?|io|n|b|thb)?(?![a-z])|ลบ|ล\.|ล(?![ก-๙])))?`,
+  'g',
+);
+const CONTRACT_TERMS =
+  /(?<![\d,.])\d\d? ?-? ?(?:months?|years?|yrs?|เดือน|ปี)|(?:yearly|annual|monthly) (?:contract|lease)|สัญญา(?:เช่า)?ราย(?:ปี|เดือน)/g;
+
+const PERIODS: [RentPeriod | 'holiday', RegExp][] = [
+  [
+    'holiday',
+    /(?<![a-z])(?:days?|daily|nights?|nightly|weeks?|weekly|wk|wee|pw)\b|(?:^|\/ ?|ต่อ|ราย)(?:วัน|คืน|สัปดาห์|อาทิตย์)|(?:วัน|คืน|สัปดาห์)ละ/,
+  ],
+  ['month', /(?<![a-z])(?:months?|monthly|mon?|mth|pcm|pm|p\.m)\b|(?:^|\/ ?)(?:m|ด)\.?(?![a-zก-๙])|เดือน/],
+  ['year', /(?<![a-z])(?:years?|yearly|yr|ann|annum|annual|annually|pa|p\.a)\b|(?:^|\/ ?)y\b|ปี/],
+];
+
+function periodIn(text: string): RentPeriod | 'holiday' | undefined {
+  return PERIODS.find(([, pattern]) => pattern.test(text))?.[0];
+}
+
+const periodOfColumn = remembering((cell) => periodIn(folded(cell).replace(/^(?:12 ?(?:months?|เดือน)?)$/, 'year')));
+
+/** Whether the price or its period column says that it is paid by the month or year. */
+export function isPeriodic(price: string, period: string): boolean {
+  return (periodIn(folded(price)) ?? periodOfColumn(period)) !== undefined;
+}
+
+const DEAL_LABELS = /(?=ขาย|(?<!ให้|ค่า)(?:ให้|ค่า)?เช่า|\bsale\b|\bsell|\brent)/;
+
+/** Leaves out what is said around the asking price: an old price, a conversion, the other deal, the contract. */
+function askingPart(text: string, deal: Deal): string {
+  const offers = text.split(DEAL_LABELS).filter((part) => /\d/.test(part));
+  const label = deal === 'sale' ? /^(?:ขาย|sale|sell)/ : /^(?:ให้|ค่า)?(?:เช่า|rent)/;
+  const ofDeal =
+    offers.every((offer) => offer.search(DEAL_LABELS) === 0) && offers.filter((offer) => label.test(offer));
+  return (ofDeal && ofDeal.length === 1 ? ofDeal[0]! : text)
+    .replace(/^.*(?:เหลือ|\bnow\b|\breduced to\b)(?=.*\d)/, '')
+    .replace(/(?<=\d.*)\([^()]*\d[^()]*\)/g, (aside) => (PER_AREA.test(aside) && !/\d\d/.test(aside) ? aside : ''))
+    .replace(/(?:\/|per |ต่อ) ?(?:1 ?(?:year|ปี)|12 ?(?:months|เดือน))/, '/year')
+    .replace(/(?:\/|per |ต่อ) ?1 ?(?:month|เดือน)/, '/month');
+}
+
+function amountsIn(text: string): number[] {
+  return [...text.matchAll(AMOUNT)].map(([, token = '', thousand, million]) => {
+    if (thousand || million) return readNumber(token) * (thousand ? 1e3 : 1e6);
+    // Baht have two decimals at most, so "25.000" can only be grouped.
+    return readNumber(/^\d{1,3}\.\d{3}$/.test(token) ? token.replace('.', '') : token);
+  });
+}
+
+/** The amount and the period that a cell states, or the end of a sentence on why it states none. */
+function stated(cell: string, setting: PriceSetting): { baht: number; period: ReturnType<typeof periodIn> } | string {
+  if (/^\d{4,}(?:\.\d+)?$/.test(cell)) return { baht: Number(cell), period: undefined };
+
+  const asking = askingPart(withThaiAmountsInDigits(folded(cell)), setting.deal);
+  if (FOREIGN.test(asking)) return 'is not in baht';
+  if (/(?:\/|per |ต่อ) ?\d\d? ?(?:months|years|เดือน|ปี)/.test(asking)) return 'is not by the month or the year';
+  if (/\d[.,]?x|x[.,]?\d/.test(asking)) return 'hides some of its digits';
+  if (/^(?:฿|thb)? ?-(?:฿|thb)? ?\d/.test(asking)) return 'is negative';
+
+  const perArea = PER_AREA.exec(asking);
+  const text = asking.replace(PER_AREA, ' ').replace(CONTRACT_TERMS, ' ');
+  const amounts = new Set(amountsIn(text));
+  if (amounts.size > 1) return 'is ambiguous: it holds more than one amount';
+  const [baht] = amounts;
+  if (baht === undefined) return 'gives no amount';
+  if (!perArea) return { baht, period: periodIn(text) };
+
+  const unit = perArea[3] ? 1 : squareMetresIn(perArea[1] ?? perArea[2]!);
+  const size = unit > 1 ? setting.landM2 : setting.floorM2;
+  return size ? { baht: (baht * size) / unit, period: periodIn(text) } : 'is by area, and the area is not given';
+}
+
+export function readPrice(cell: string, setting: PriceSetting): Price | Unreadable {
+  if (!cell) return new Unreadable('No price');
+  const refuse = (fault: string): Unreadable => new Unreadable(`The price ${quoted(cell)} ${fault}`);
+  if (setting.currency && !BAHT.test(folded(setting.currency))) {
+    return refuse(`is not in baht but in ${quoted(setting.currency)}`);
+  }
+  const price = stated(cell, setting);
+  if (typeof price === 'string') return refuse(price);
+  if (setting.deal === 'sale' && price.period) return refuse('is a rent, but the deal is a sale');
+
+  const period = setting.deal === 'sale' ? null : (price.period ?? periodOfColumn(setting.period));
+  if (period === 'holiday') return refuse('is by the day or week: a holiday let');
+  if (period === undefined && setting.period)
+    return new Unreadable(`The rent period ${quoted(setting.period)} is not month or year`);
+
+  const rentPeriod = period === undefined ? 'month' : period;
+  const priceThb = Math.round(price.baht);
+  if (!(priceThb <= MAX_PRICE_THB)) return refuse('is not a possible amount');
+  if (comparablePrice(priceThb, rentPeriod) < LOWEST[setting.deal])
+    return refuse('is a placeholder: too low to be real');
+  return { priceThb, rentPeriod };
+}
