@@ -1,0 +1,102 @@
+import type { ListingCard } from '@haabaan/core/listing';
+import { withSeparators } from '@haabaan/core/money';
+import { placeName } from '@haabaan/core/places';
+import { hasBedrooms, type Language } from '@haabaan/core/vocabulary';
+import { load } from 'cheerio';
+import { PREVIEW } from '../media';
+
+const WORDS = {
+  en: {
+    locale: 'en_GB',
+    types: {
+      condo: 'Condo',
+      house: 'House',
+      villa: 'Villa',
+      townhouse: 'Townhouse',
+      land: 'Land',
+      commercial: 'Commercial space',
+    },
+    deals: { rent: '{type} for rent', sale: '{type} for sale' },
+    periods: { month: '/month', year: '/year' },
+    baht: 'THB',
+    studio: 'Studio',
+    beds: 'bed',
+    squareMetres: 'm²',
+    gone: 'No longer available',
+  },
+  th: {
+    locale: 'th_TH',
+    types: {
+      condo: 'คอนโด',
+      house: 'บ้าน',
+      villa: 'วิลล่า',
+      townhouse: 'ทาวน์เฮาส์',
+      land: 'ที่ดิน',
+      commercial: 'อาคารพาณิชย์',
+    },
+    deals: { rent: 'ให้เช่า{type}', sale: 'ขาย{type}' },
+    periods: { month: '/เดือน', year: '/ปี' },
+    baht: 'บาท',
+    studio: 'สตูดิโอ',
+    beds: 'ห้องนอน',
+    squareMetres: 'ตร.ม.',
+    gone: 'ไม่มีประกาศนี้แล้ว',
+  },
+} satisfies Record<Language, unknown>;
+
+const dotted = (parts: unknown[]): string => parts.filter(Boolean).join(' · ');
+
+/** The price leads, since chat apps cut a long title short. */
+function describe(home: ListingCard, language: Language): { title: string; description: string } {
+  const words = WORDS[language];
+  const thai = language === 'th';
+  const kind = words.deals[home.deal].replace('{type}', words.types[home.type]);
+  const ownTitle = thai ? home.titleTh || home.titleEn : home.titleEn || home.titleTh;
+  const price = `${withSeparators(home.priceThb)} ${words.baht}${home.rentPeriod ? words.periods[home.rentPeriod] : ''}`;
+  const bedrooms = hasBedrooms(home.type) ? home.bedrooms : null;
+  const area = (thai && home.areaNameTh) || home.areaName;
+  return {
+    title: dotted([home.status === 'inactive' && words.gone, price, ownTitle || kind]),
+    description: dotted([
+      kind,
+      bedrooms === 0 ? words.studio : bedrooms && `${bedrooms} ${words.beds}`,
+      home.areaM2 && `${withSeparators(home.areaM2)} ${words.squareMetres}`,
+      [area, placeName(home.city, language)].filter(Boolean).join(', '),
+    ]),
+  };
+}
+
+/** The website's page with the Open Graph tags of a listing. */
+export function withLinkPreview(page: string, home: ListingCard, language: Language, publicUrl: string): string {
+  const { title, description } = describe(home, language);
+  const address = `${publicUrl}/listing/${home.id}`;
+  const [cover] = home.photos;
+  const properties = {
+    type: 'website',
+    site_name: 'Haabaan',
+    locale: WORDS[language].locale,
+    // Crawlers read this address again, so it keeps the language.
+    url: language === 'th' ? `${address}?lang=th` : address,
+    title,
+    description,
+    ...(cover && {
+      image: `${publicUrl}${cover}?size=preview`,
+      'image:type': 'image/jpeg',
+      'image:width': String(PREVIEW.width),
+      'image:height': String(PREVIEW.height),
+    }),
+  };
+
+  const $ = load(page);
+  $('title, meta[name="description"], meta[property^="og:"]').remove();
+  const meta = (attributes: Record<string, string>): ReturnType<typeof $> => $('<meta>').attr(attributes);
+  $('head').append(
+    $('<title>').text(title),
+    $('<link>').attr({ rel: 'canonical', href: address }),
+    meta({ name: 'description', content: description }),
+    meta({ name: 'twitter:card', content: cover ? 'summary_large_image' : 'summary' }),
+    ...Object.entries(properties).map(([name, content]) => meta({ property: `og:${name}`, content })),
+  );
+  if (home.status === 'inactive') $('head').append(meta({ name: 'robots', content: 'noindex' }));
+  return $.html();
+}
