@@ -145,6 +145,13 @@ CREATE TABLE "sources" (
 	CONSTRAINT "sources_portal_unique" UNIQUE("portal")
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"key" text PRIMARY KEY NOT NULL,
+	"content" text,
+	"retry_at" timestamp (3) with time zone,
+	"needed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "heart_taps" (
 	"user_id" uuid NOT NULL,
 	"listing_id" uuid NOT NULL,
@@ -198,4 +205,5 @@ CREATE INDEX "listing_history_gone_at" ON "listing_history" USING btree ("at") W
 CREATE INDEX "listing_history_repriced" ON "listing_history" USING btree ("revision") WHERE price_before is not null;--> statement-breakpoint
 CREATE INDEX "listings_revision_id_index" ON "listings" USING btree ("revision","id");--> statement-breakpoint
 CREATE INDEX "source_reads_at_index" ON "source_reads" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "photos_content_index" ON "photos" USING btree ("content");--> statement-breakpoint
 CREATE INDEX "saved_listings_listing_id_index" ON "saved_listings" USING btree ("listing_id");
