@@ -30,10 +30,18 @@ const MARKED_SHARE = 0.6;
 /** About 4 m: agents never drop their pins on quite the same spot. */
 const PIN_SLIP_DEGREES = 0.00004;
 
+/** Neither partner format can state a sea view, and Trovit's cannot state a pool. Such homes would slip past filters. */
+function canAdvertise({ format }: Portal, { slot }: Home): boolean {
+  if (format === 'trovit') return !slot.seaView && slot.type !== 'villa';
+  return format !== 'propertyhub' || !slot.seaView;
+}
+
 export function placementsOf(seed: string, home: Home, lingeringShare: number): Placement[] {
   const random = seeded(seed, 'placements', home.id);
   const pickPortal = (but?: Portal): Portal =>
-    random.weighted(PORTALS.filter((each) => each !== but).map((each) => [each, each.weight] as const));
+    random.weighted(
+      PORTALS.filter((each) => each !== but && canAdvertise(each, home)).map((each) => [each, each.weight] as const),
+    );
   const place = (portal: Portal, changes: Partial<Placement>, suffix = ''): Placement => {
     const lingers = random.chance(lingeringShare) && portal.format !== 'propertyhub';
     const marked = random.chance(MARKED_SHARE) && portal.format !== 'trovit';

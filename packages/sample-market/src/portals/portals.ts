@@ -26,7 +26,7 @@ const portal = (name: string, format: FeedFormat, feedFile: string, colour: stri
 export const PORTALS: readonly Portal[] = [
   portal('Tukkae Homes', 'csv', 'export.csv', '#0f766e', 42),
   portal('Nok Yoong Property', 'json', 'listings.json', '#1d4ed8', 36),
-  portal('Mangkhut Living', 'trovit', 'trovit.xml', '#7e22ce', 9),
+  portal('Mangkhut Living', 'trovit', 'trovit.xml', '#7e22ce', 12),
   portal('Lamphu Estates', 'propertyhub', 'propertyhub.json', '#4d7c0f', 8),
   portal('Pla Thong Realty', 'sitemap', 'sitemap.xml', '#c2410c', 5),
 ];
