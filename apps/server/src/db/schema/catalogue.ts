@@ -5,6 +5,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   smallint,
   text,
@@ -25,6 +26,13 @@ export const sources = pgTable('sources', {
   /** The origin of a feed's URL: the only private or loopback origin that its links and photos may reach. */
   origin: text(),
   lastGoodReadAt: moment(),
+  lastReadFailed: boolean().notNull().default(false),
+  /** When its first adverts were all stored. Until then a read is its first import. */
+  importedAt: moment(),
+  /** Lets the source answer that nothing has changed. Null while a read is only partly stored. */
+  validator: text(),
+  /** Null when its links are not checked. */
+  linksPerSecond: doublePrecision(),
 });
 
 /** The home that people see. It takes its facts from `advertId`, and is active while `inactiveAt` is null. */
@@ -54,6 +62,9 @@ const marketFacts = () => ({
   city: text().notNull(),
   areaName: text().notNull(),
 });
+
+/** What the last good read said of an advert. `held` is missing from a read that is in doubt. */
+export type Standing = 'listed' | 'unreadable' | 'held' | 'removed' | 'sold' | 'rented';
 
 /** One portal's record of a home. It is active while `inactiveAt` is null. */
 export const adverts = pgTable(
@@ -86,8 +97,26 @@ export const adverts = pgTable(
     linkConfirmedAt: moment(),
     inactiveAt: moment(),
     inactiveReason: text().$type<InactiveReason>(),
+    standing: text().$type<Standing>().notNull().default('listed'),
+    heldAt: moment(),
+    /** The address that the source gives, when that redirects to `url`. */
+    movedFrom: text(),
+    /** Its deal, bedrooms and square of ground, by which duplicates are found. Null if it never merges. */
+    cell: wide(),
   },
-  (table) => [uniqueIndex().on(table.sourceId, table.ref), index().on(table.listingId)],
+  (table) => [
+    uniqueIndex().on(table.sourceId, table.ref),
+    index().on(table.listingId),
+    index('adverts_cell')
+      .on(table.cell)
+      .where(sql`cell is not null`),
+    index('adverts_unconfirmed')
+      .on(table.sourceId)
+      .where(sql`inactive_at is null and standing <> 'listed'`),
+    index('adverts_expiring')
+      .on(table.expiresAt)
+      .where(sql`inactive_at is null and expires_at is not null`),
+  ],
 );
 
 export type HistoryKind = 'seen' | 'price' | 'details' | 'merged' | 'gone' | 'back';
@@ -124,6 +153,13 @@ export const listingHistory = pgTable(
   ],
 );
 
+/** Rows refused for one reason, with the first few row numbers. */
+export interface RefusedRows {
+  reason: string;
+  count: number;
+  rows: number[];
+}
+
 /** Each attempt to read a source. */
 export const sourceReads = pgTable(
   'source_reads',
@@ -132,6 +168,15 @@ export const sourceReads = pgTable(
     sourceId: integer().notNull(),
     at: moment().notNull(),
     outcome: text().$type<'good' | 'held' | 'failed'>().notNull(),
+    error: text(),
+    refusals: jsonb().$type<RefusedRows[]>().notNull().default([]),
   },
   (table) => [index().on(table.at)],
 );
+
+/** A run that is over but has no `finishedAt` was interrupted. */
+export const runs = pgTable('runs', {
+  id: integer().primaryKey().generatedAlwaysAsIdentity(),
+  at: moment().notNull(),
+  finishedAt: moment(),
+});

@@ -1,11 +1,5 @@
 import type { InactiveReason } from '@haabaan/core/vocabulary';
-
-/** Rows refused for one reason, with the first few row numbers. */
-export interface RefusedRows {
-  reason: string;
-  count: number;
-  rows: number[];
-}
+import type { RefusedRows } from '../../db/schema/catalogue';
 
 export type RemovedByReason = Partial<Record<InactiveReason, number>>;
 
@@ -45,3 +39,19 @@ export function emptySummary(portal: string, outcome: SourceSummary['outcome']):
 export function countRemoval({ removed }: SourceSummary, reason: InactiveReason, count = 1): void {
   if (count > 0) removed[reason] = (removed[reason] ?? 0) + count;
 }
+
+const REASONS_KEPT = 50;
+const ROWS_KEPT = 5;
+
+export function countRefusal(summary: SourceSummary, row: number, why: string): void {
+  const { refusals } = summary;
+  const find = (reason: string): RefusedRows | undefined => refusals.find((each) => each.reason === reason);
+  // A reason may quote the row, so a broken feed can have as many reasons as rows.
+  const reason = refusals.length < REASONS_KEPT || find(why) ? why : 'other reasons';
+  if (!find(reason)) refusals.push({ reason, count: 0, rows: [] });
+  const group = find(reason)!;
+  if (group.count++ < ROWS_KEPT) group.rows.push(row);
+  summary.refused++;
+}
+
+export const totalRefused = (refusals: RefusedRows[]): number => refusals.reduce((sum, { count }) => sum + count, 0);

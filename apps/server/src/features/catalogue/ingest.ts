@@ -1,0 +1,138 @@
+import { eq, sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
+import { runs, sources } from '../../db/schema/catalogue';
+import { OperatorError } from '../../operator-error';
+import type { Services } from '../../services';
+import type { ReportProgress, Task } from '../../task';
+import type { Source } from '../sources';
+import { allEnded } from './all-ended';
+import { storeArrivals } from './arrivals';
+import { checkDueLinks } from './links/daily';
+import { readFeed, type Feed, type Reading } from './read';
+import { countHeld, forgetValidators, lastRunAt, recordReads, registerSources } from './records';
+import { goLive, type Run } from './revise';
+import { compareText } from './rules/listing';
+import { Spool } from './spool';
+import { emptySummary, type RunSummary } from './summary';
+import { removeDue, storeUpdates } from './updates';
+
+const READS_AT_ONCE = 4;
+const ROWS_WORTH_ANALYSING = 10_000;
+
+export interface IngestOptions {
+  asOf?: string;
+  /** Portals whose held removals the operator says are real. */
+  acceptRemovals?: string[];
+  dryRun?: boolean;
+  checkLinks?: boolean;
+}
+
+type Input = IngestOptions & { sources: readonly Source[] };
+
+/** Time in the catalogue never runs backwards. */
+async function momentOfRun(services: Services, asOf: string | undefined): Promise<Date> {
+  const last = await lastRunAt(services.db);
+  const wanted = asOf ? new Date(asOf) : services.now();
+  if (!last || wanted >= last) return wanted;
+  if (!asOf) return last;
+  throw new OperatorError(
+    `--as-of ${wanted.toISOString()} is earlier than the last run, at ${last.toISOString()}. ` +
+      'Load dated exports oldest first, into a store that has no later run.',
+  );
+}
+
+async function readAll(run: Run, feeds: Feed[], dryRun: boolean, report: ReportProgress): Promise<Reading[]> {
+  const shares = feeds.map(() => 0);
+  const limit = pLimit(READS_AT_ONCE);
+  const step = feeds.length === 1 ? `Reading ${feeds[0]!.source.portal}` : `Reading ${feeds.length} sources`;
+  const advance = (index: number, share: number): void => {
+    shares[index] = share;
+    report({ step, done: shares.reduce((sum, each) => sum + each), total: feeds.length });
+  };
+  const readings = await allEnded(
+    feeds.map((feed, index) =>
+      limit(() => {
+        advance(index, 0);
+        const onProgress = (done: number, total: number | null): void => advance(index, total ? done / total : 0);
+        return readFeed(run, feed, { dryRun, onProgress }).finally(() => advance(index, 1));
+      }),
+    ),
+  );
+  return readings.filter((reading) => reading !== null);
+}
+
+/**
+ * Every source's known adverts are brought up to date before any arrival is placed, so that duplicates are judged on
+ * today's prices. Each step finds its work by comparing the read with the store, so another run can finish it.
+ */
+async function storeAll(run: Run, feeds: Feed[], readings: Reading[], report: ReportProgress): Promise<void> {
+  const { db } = run.services;
+  const total = readings.reduce((sum, { feed }) => sum + feed.arrivals.size + feed.changes.size, 0);
+  let done = 0;
+  const onStored = (rows: number): void => report({ step: 'Storing adverts', done: (done += rows), total });
+
+  await forgetValidators(db, readings);
+  for (const reading of readings) await storeUpdates(run, reading, onStored);
+  for (const reading of readings) await storeArrivals(run, reading, onStored);
+  await recordReads(run, feeds, readings);
+  await removeDue(run);
+  if (readings.some(({ feed }) => !feed.stored.importedAt && feed.arrivals.size >= ROWS_WORTH_ANALYSING))
+    await db.execute(sql`analyze adverts, listings, listing_history`);
+}
+
+async function ingest(services: Services, input: Input, report: ReportProgress): Promise<RunSummary> {
+  const { asOf, acceptRemovals = [], dryRun = false, checkLinks = true } = input;
+  const { db, settings } = services;
+  const unknown = acceptRemovals.find((portal) => !input.sources.some((source) => source.portal === portal));
+  if (unknown !== undefined) {
+    const portals = input.sources.map(({ portal }) => portal).join(', ');
+    throw new OperatorError(`No source is called "${unknown}". The sources are: ${portals}.`);
+  }
+  const at = await momentOfRun(services, asOf);
+  const began = performance.now();
+  const [record] = dryRun ? [] : await db.insert(runs).values({ at }).returning();
+  if (record) await registerSources(db, input.sources);
+
+  const stored = await db.select().from(sources);
+  const feeds = input.sources.map((source): Feed => ({
+    source,
+    // A dry run stores no source, and one that is not stored has no adverts.
+    stored: stored.find(({ portal }) => portal === source.portal) ?? { id: -1, validator: null, importedAt: null },
+    accepted: acceptRemovals.includes(source.portal),
+    summary: emptySummary(source.portal, 'good'),
+    arrivals: new Spool(settings.dataDir),
+    changes: new Spool(settings.dataDir),
+  }));
+  const summaries = new Map(stored.map(({ id, portal }) => [id, emptySummary(portal, 'dropped')]));
+  for (const feed of feeds) summaries.set(feed.stored.id, feed.summary);
+  const run: Run = { services, at, summaries };
+
+  try {
+    // By name, so that the order of the sources file decides nothing.
+    const inOrder = feeds.toSorted((a, b) => compareText(a.source.portal, b.source.portal));
+    const readings = await readAll(run, inOrder, dryRun, report);
+    if (record) await storeAll(run, inOrder, readings, report);
+  } finally {
+    await Promise.all(feeds.flatMap(({ arrivals, changes }) => [arrivals.close(), changes.close()]));
+  }
+
+  if (record) {
+    await goLive(services);
+    if (checkLinks) await checkDueLinks(run, feeds, { ownClock: asOf !== undefined, report });
+    const held = await countHeld(db);
+    for (const { stored, summary } of feeds) {
+      summary.held = held.get(stored.id) ?? 0;
+      if (summary.outcome !== 'failed') summary.outcome = summary.held > 0 ? 'held' : 'good';
+    }
+    const finishedAt = new Date(at.getTime() + performance.now() - began);
+    await db.update(runs).set({ finishedAt }).where(eq(runs.id, record.id));
+  }
+  const dropped = [...summaries.values()].filter(
+    ({ outcome, removed }) => outcome === 'dropped' && Object.keys(removed).length > 0,
+  );
+  return { at: at.toISOString(), dryRun, sources: [...feeds.map(({ summary }) => summary), ...dropped] };
+}
+
+/** Reads the sources, brings the catalogue and search up to date, then checks links. A source left out goes stale. */
+export const ingestSources: Task<Input, RunSummary> = (services, input, report) =>
+  services.exclusively('ingest', () => ingest(services, input, report));

@@ -1,0 +1,71 @@
+import type { Standing } from '../../db/schema/catalogue';
+import type { SourceRow } from '../sources';
+import type { Known } from './known';
+import { cellOf } from './rules/duplicates';
+import { hasExpired } from './rules/freshness';
+import { listingIdOf } from './rules/listing';
+import type { Spool } from './spool';
+import type { AdvertLine } from './sql';
+import { countRefusal, type SourceSummary } from './summary';
+
+/** `unchanged` is listed as we hold it; an object is listed with new facts, which wait in a spool. */
+export type Sighting = 'unchanged' | Exclude<Standing, 'listed' | 'held'> | { fingerprint: string; position: number };
+
+const CLOSED = ['removed', 'rented', 'sold'];
+
+/** Gathers what one read says of each ref. */
+export class Sightings {
+  readonly byRef = new Map<string, Sighting>();
+
+  constructor(
+    private readonly known: Known,
+    private readonly spools: { arrivals: Spool; changes: Spool },
+    private readonly summary: SourceSummary,
+    private readonly at: number,
+  ) {}
+
+  async take(rows: SourceRow[]): Promise<void> {
+    for (const row of rows) {
+      if (row.kind === 'refused') countRefusal(this.summary, row.row, row.reason);
+      if (row.ref === null) continue;
+      const spool = this.known.fingerprints.has(row.ref) ? this.spools.changes : this.spools.arrivals;
+      this.note(row, row.ref, spool);
+      if (spool.full) await spool.flush();
+    }
+  }
+
+  private note(row: SourceRow, ref: string, spool: Spool): void {
+    const sighting = this.sightingOf(row, ref);
+    const earlier = this.byRef.get(ref);
+    if (earlier) {
+      const [rank, earlierRank] = [this.rank(sighting, ref), this.rank(earlier, ref)];
+      if (rank !== earlierRank && sighting !== 'unreadable' && earlier !== 'unreadable')
+        countRefusal(this.summary, row.row, 'its ref is repeated with other values; one of the rows was kept');
+      if (rank <= earlierRank) return;
+      if (typeof earlier === 'object') spool.drop(earlier.position);
+    }
+    this.byRef.set(ref, sighting);
+    if (typeof sighting === 'object' && row.kind === 'advert') {
+      const { facts, fingerprint } = row;
+      const start = { listingId: listingIdOf(this.summary.portal, ref), ref, fingerprint, cell: cellOf(facts) };
+      const line: AdvertLine = Object.assign(start, facts);
+      sighting.position = spool.add(JSON.stringify(line));
+    }
+  }
+
+  private sightingOf(row: SourceRow, ref: string): Sighting {
+    if (row.kind === 'refused') return 'unreadable';
+    if (row.kind === 'closed') return row.reason;
+    const held = this.known.fingerprints.get(ref);
+    if (row.kind === 'unchanged' || row.fingerprint === held) return 'unchanged';
+    if (held === undefined && hasExpired(row.facts.expiresAt?.getTime() ?? null, this.at)) return 'removed';
+    return { fingerprint: row.fingerprint, position: -1 };
+  }
+
+  /** Of rows that share a ref the highest counts, whatever their order: closed, then listed, then unreadable. */
+  private rank(sighting: Sighting, ref: string): string {
+    if (sighting === 'unreadable') return '0';
+    if (sighting === 'unchanged') return `1${this.known.fingerprints.get(ref)}`;
+    return typeof sighting === 'object' ? `1${sighting.fingerprint}` : `2${CLOSED.indexOf(sighting)}`;
+  }
+}
