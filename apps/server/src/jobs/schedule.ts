@@ -4,7 +4,7 @@ import { DAILY_RUN_HOUR, runIfDue } from './daily-run';
 
 /** The hourly job finishes a run that failed, or whose server died or was asleep. */
 const CRON_BY_QUEUE = { 'daily-run': `0 ${DAILY_RUN_HOUR} * * *`, 'missed-run': '30 * * * *' };
-const POLL_SECONDS = 15;
+const POLL_SECONDS = 5;
 
 /** Starts the scheduled jobs, makes up a missed run in the background, and returns the way to stop. */
 export async function startSchedule(services: Services): Promise<() => Promise<void>> {

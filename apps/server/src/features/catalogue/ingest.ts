@@ -71,6 +71,7 @@ async function storeAll(run: Run, feeds: Feed[], readings: Reading[], report: Re
   let done = 0;
   const onStored = (rows: number): void => report({ step: 'Storing adverts', done: (done += rows), total });
 
+  onStored(0);
   await forgetValidators(db, readings);
   for (const reading of readings) await storeUpdates(run, reading, onStored);
   for (const reading of readings) await storeArrivals(run, reading, onStored);
