@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { ingestSources, lastRunAt, type IngestOptions, type RunSummary } from '../features/catalogue';
 import { tendMedia } from '../features/media';
 import { buildPulse } from '../features/pulse';
-import { withSampleSources } from '../features/sample-market';
+import { catchUpSampleMarket, withSampleSources } from '../features/sample-market';
 import { loadSources, type Source } from '../features/sources';
 import { matchWatches } from '../features/watches';
 import type { Services } from '../services';
@@ -23,9 +23,11 @@ async function wholeRun(
   report: ReportProgress,
 ): Promise<DailyRunSummary> {
   const ingest = (sources: Source[]): Promise<RunSummary> => ingestSources(services, { ...options, sources }, report);
+  const asOf = options.asOf ? new Date(options.asOf) : undefined;
+  if (!sourcesFile && !options.dryRun) await catchUpSampleMarket(services, report, asOf);
   const summary = sourcesFile
     ? await ingest(await loadSources(sourcesFile))
-    : await withSampleSources(services, ingest, options.asOf ? new Date(options.asOf) : undefined);
+    : await withSampleSources(services, ingest, asOf);
   if (options.dryRun) return { ...summary, matches: 0, alerts: 0 };
 
   // After the link checks, so that nobody is told of a listing whose link is dead.

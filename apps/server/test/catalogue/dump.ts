@@ -41,6 +41,10 @@ export async function emptyInstall() {
     await database?.drop();
     await rm(dir, { recursive: true, force: true });
   });
-  const env = { DATA_DIR: dir, SOURCES_FILE: join(dir, 'sources.json'), ...(database && { DATABASE_URL: database.url }) };
+  const env = {
+    DATA_DIR: dir,
+    SOURCES_FILE: join(dir, 'sources.json'),
+    ...(database && { DATABASE_URL: database.url }),
+  };
   return { dir, env, location: database ? { url: database.url } : { dir: join(dir, 'store') } };
 }

@@ -6,7 +6,8 @@ const { home, homes, run, listing, found, history, idOf } = world;
 
 async function portals(...rows) {
   const started = [];
-  for (const [index, each] of rows.entries()) started.push(Object.assign(await world.portal('ABC'[index]), { rows: each }));
+  for (const [index, each] of rows.entries())
+    started.push(Object.assign(await world.portal('ABC'[index]), { rows: each }));
   await run();
   return started;
 }
@@ -39,7 +40,10 @@ describe('two portals', () => {
     expect(await listing(b, 'b')).toMatchObject({
       id: before.id,
       firstSeenAt: before.firstSeenAt,
-      adverts: [{ portal: b.name, priceThb: 25_400, areaM2: 61 }, { portal: a.name, priceThb: 25_000 }],
+      adverts: [
+        { portal: b.name, priceThb: 25_400, areaM2: 61 },
+        { portal: a.name, priceThb: 25_000 },
+      ],
     });
     expect(await history(before.id)).toEqual(['seen', 'merged']);
   });

@@ -29,7 +29,13 @@ describe('a healthy read', () => {
     portal.rows.shift();
     expect((await run()).of(portal)).toMatchObject({ outcome: 'good', unchanged: 1, removed: { removed: 1 } });
 
-    const gone = { id, status: 'inactive', inactiveReason: 'removed', inactiveAt: world.now().toISOString(), lastCheckedAt };
+    const gone = {
+      id,
+      status: 'inactive',
+      inactiveReason: 'removed',
+      inactiveAt: world.now().toISOString(),
+      lastCheckedAt,
+    };
     expect(found()).toMatchObject([{ sourceRef: 'h1', lastCheckedAt: world.now().toISOString() }]);
     expect(await listing(portal, 'h0')).toMatchObject(gone);
     expect((await member.call('GET', '/saved')).body.items).toMatchObject([{ listing: gone }]);
@@ -52,7 +58,15 @@ describe('a healthy read', () => {
     await run();
     portal.rows = homes(2);
     expect((await run()).of(portal)).toMatchObject({ added: 0, returned: 1 });
-    expect(await listing(portal, 'h0')).toEqual(expect.objectContaining({ id: before.id, firstSeenAt: before.firstSeenAt, status: 'active', inactiveAt: null, lastCheckedAt: world.now().toISOString() }));
+    expect(await listing(portal, 'h0')).toEqual(
+      expect.objectContaining({
+        id: before.id,
+        firstSeenAt: before.firstSeenAt,
+        status: 'active',
+        inactiveAt: null,
+        lastCheckedAt: world.now().toISOString(),
+      }),
+    );
     expect(await history(before.id)).toEqual(['seen', 'gone: removed', 'back']);
   });
 
@@ -86,12 +100,23 @@ describe('a healthy read', () => {
     const portal = await portalWith([home('old'), home('dated', { posted_at: '2026-12-30T00:00:00Z' }, 100)]);
     portal.rows.push(home('later', { posted_at: '2026-01-01' }, 200));
     await run();
-    const newAt = async (ref) => (await world.rows('select new_at from listings where id = $1', [await world.idOf(portal, ref)]))[0].new_at;
-    expect([await newAt('old'), await newAt('dated'), await newAt('later')]).toEqual([null, new Date('2026-12-30T00:00:00Z'), world.now()]);
+    const newAt = async (ref) =>
+      (await world.rows('select new_at from listings where id = $1', [await world.idOf(portal, ref)]))[0].new_at;
+    expect([await newAt('old'), await newAt('dated'), await newAt('later')]).toEqual([
+      null,
+      new Date('2026-12-30T00:00:00Z'),
+      world.now(),
+    ]);
   });
 
   test('a repeated ref is one advert, whichever row comes first', async () => {
-    const rows = [home('a'), home('a', { price: 26_000 }), home('a'), home('b', {}, 100), home('b', { status: 'sold' })];
+    const rows = [
+      home('a'),
+      home('a', { price: 26_000 }),
+      home('a'),
+      home('b', {}, 100),
+      home('b', { status: 'sold' }),
+    ];
     const portal = await portalWith(rows);
     const [first] = found();
     portal.rows = rows.toReversed();
@@ -106,7 +131,11 @@ describe('a healthy read', () => {
     const portal = await portalWith([home(ref, { url: null, description: 'one\u0000 \ud800 "two" \\u0000 $1' })]);
     portal.rows = [home(ref, { url: null, price: 3_000_000_000, deal: 'sale', description: '"two" \\u0000 $1' })];
     await run();
-    expect(await listing(portal, ref)).toMatchObject({ sourceRef: ref, priceThb: 3_000_000_000, description: '"two" \\u0000 $1' });
+    expect(await listing(portal, ref)).toMatchObject({
+      sourceRef: ref,
+      priceThb: 3_000_000_000,
+      description: '"two" \\u0000 $1',
+    });
   });
 
   test('an expiry date takes effect though the feed has not changed, and a later one brings the advert back', async () => {
@@ -141,7 +170,10 @@ describe('a read that fails', () => {
   test.each([
     ['a 503', () => ({ status: 503 })],
     ['a challenge page', () => ({ body: '<html><title>Just a moment...</title></html>' })],
-    ['a feed cut short', () => ({ body: JSON.stringify([home('new', {}, -100), home('h0', { price: 9000 }), home('h1')]).slice(0, -20) })],
+    [
+      'a feed cut short',
+      () => ({ body: JSON.stringify([home('new', {}, -100), home('h0', { price: 9000 }), home('h1')]).slice(0, -20) }),
+    ],
   ])('%s changes nothing, and other sources go on', async (_, answer) => {
     const portal = await portalWith(homes(30));
     const before = found();
@@ -182,7 +214,10 @@ describe('a read that fails', () => {
     const confirmed = world.now().toISOString();
     portal.rows = homes(3).map((row, index) => (index < 2 ? { ...row, price: 'call us' } : row));
     await run();
-    expect(found().find((card) => card.sourceRef === 'h0')).toMatchObject({ priceThb: 25_000, lastCheckedAt: confirmed });
+    expect(found().find((card) => card.sourceRef === 'h0')).toMatchObject({
+      priceThb: 25_000,
+      lastCheckedAt: confirmed,
+    });
     portal.rows[1] = homes(3)[1];
     await run({ days: 7 });
     expect(await listing(portal, 'h0')).toMatchObject({ inactiveReason: 'stale', lastCheckedAt: confirmed });
@@ -209,7 +244,10 @@ describe('a read that lacks most adverts', () => {
     portal.rows = [...homes(5), ...homes(40, 'new').map((row) => ({ ...row, bedrooms: 3 }))];
     expect((await run()).of(portal)).toMatchObject({ outcome: 'held', added: 40, held: 25, removed: {} });
     expect((await listing(portal, 'h29')).lastCheckedAt).toBe(confirmed);
-    expect(await statusOf(portal)).toMatchObject({ held: 25, acceptCommand: `haabaan ingest --accept-removals '${portal.name}'` });
+    expect(await statusOf(portal)).toMatchObject({
+      held: 25,
+      acceptCommand: `haabaan ingest --accept-removals '${portal.name}'`,
+    });
     expect((await run({ days: 0.5 })).of(portal)).toMatchObject({ held: 25, removed: {} });
     expect((await run({ days: 0.5 })).of(portal)).toMatchObject({ outcome: 'good', held: 0, removed: { removed: 25 } });
     expect(found()).toHaveLength(45);
@@ -229,7 +267,10 @@ describe('a read that lacks most adverts', () => {
     portal.rows = homes(5);
     await run();
     await expect(run({ days: 0, acceptRemovals: ['Nobody'] })).rejects.toThrow(/No source is called "Nobody"/);
-    expect((await run({ days: 0, acceptRemovals: [portal.name] })).of(portal)).toMatchObject({ held: 0, removed: { removed: 25 } });
+    expect((await run({ days: 0, acceptRemovals: [portal.name] })).of(portal)).toMatchObject({
+      held: 0,
+      removed: { removed: 25 },
+    });
   });
 });
 
@@ -239,7 +280,8 @@ describe('a run', () => {
     const other = await world.portal('B');
     other.rows = homes(2);
     portal.rows = [home('h0', { price: 20_000 }), home('h1', { status: 'sold' }), home('new')];
-    const stored = () => world.rows('select *, (select count(*) from runs) runs, (select count(*) from sources) sources from catalogue');
+    const stored = () =>
+      world.rows('select *, (select count(*) from runs) runs, (select count(*) from sources) sources from catalogue');
     const before = await stored();
     const summary = await run({ dryRun: true });
     expect(summary.of(portal)).toMatchObject({ added: 1, changed: 1, removed: { sold: 1, removed: 1 } });

@@ -22,7 +22,9 @@ function awkwardFeeds(day) {
     }));
   return marketFeeds(160, day).map((feed, portal) => {
     const rows = [...tower(portal), ...feed];
-    return portal === 1 && day === 1 ? rows.slice(0, 36).map((row, index) => (index < 8 ? row : { ...row, ref: `N${index}` })) : rows;
+    return portal === 1 && day === 1
+      ? rows.slice(0, 36).map((row, index) => (index < 8 ? row : { ...row, ref: `N${index}` }))
+      : rows;
   });
 }
 
@@ -50,7 +52,9 @@ describe('in one process', () => {
     const server = await startTestServer();
     onTestFinished(() => server.close());
     const unbroken = await replay(server);
-    expect(new Set(unbroken.history.map(({ kind }) => kind))).toEqual(new Set(['seen', 'merged', 'price', 'details', 'gone', 'back']));
+    expect(new Set(unbroken.history.map(({ kind }) => kind))).toEqual(
+      new Set(['seen', 'merged', 'price', 'details', 'gone', 'back']),
+    );
     expect(await replay(server, { reverse: true })).toEqual(unbroken);
     for (let stopEvery = 1; replay.stops !== 0; stopEvery++) {
       replay.stops = 0;
@@ -64,7 +68,10 @@ test('kill -9 at random points of a run ends in the same catalogue as an unbroke
   async function ingest({ env }, day, killAfterMs = null) {
     const { child, output, ended } = startCommand(['ingest', '--as-of', asOf(day)], env);
     const reached = (step) =>
-      Promise.race([ended, new Promise((resolve) => child.stderr.on('data', () => output.stderr.includes(step) && resolve()))]);
+      Promise.race([
+        ended,
+        new Promise((resolve) => child.stderr.on('data', () => output.stderr.includes(step) && resolve())),
+      ]);
     const stored = reached('Matching watches');
     await reached('Storing');
     const began = performance.now();

@@ -11,7 +11,10 @@ async function portalWith(rows, name = 'A', options = {}) {
   return portal;
 }
 
-const refs = () => found().map(({ sourceRef }) => sourceRef).sort();
+const refs = () =>
+  found()
+    .map(({ sourceRef }) => sourceRef)
+    .sort();
 
 describe('the daily visits', () => {
   test('a dead link on one portal leaves the listing pointing at the other', async () => {
@@ -32,7 +35,10 @@ describe('the daily visits', () => {
     expect(refs()).toEqual(['h1', 'h2', 'h4', 'h5']);
     portal.rows[1].price = 24_000;
     await run({ checkLinks: false });
-    expect(await listing(portal, 'h1')).toMatchObject({ priceThb: 24_000, sourceUrl: `${portal.origin}/homes/h1-sea-view` });
+    expect(await listing(portal, 'h1')).toMatchObject({
+      priceThb: 24_000,
+      sourceUrl: `${portal.origin}/homes/h1-sea-view`,
+    });
   });
 
   test('after a dead link, the feed alone brings nothing back, and the link alone does not either', async () => {
@@ -81,7 +87,12 @@ describe('the daily visits', () => {
   test('when most links die at once they are held, until a later day agrees or the operator does', async () => {
     const portal = await portalWith(homes(20));
     const fault = { '*': 404, h0: 200 };
-    for (const [pages, days, held] of [[fault, 1, 19], [fault, 0.1, 19], [{}, 0.9, 0], [fault, 1, 19]]) {
+    for (const [pages, days, held] of [
+      [fault, 1, 19],
+      [fault, 0.1, 19],
+      [{}, 0.9, 0],
+      [fault, 1, 19],
+    ]) {
       portal.pages = pages;
       expect((await run({ days })).of(portal)).toMatchObject({ held, removed: {} });
     }
@@ -133,7 +144,12 @@ describe('the daily visits', () => {
 describe('visits for people', () => {
   const report = async (portal, ref) => world.server.call('POST', `/listings/${await idOf(portal, ref)}/report`);
   const checkedAt = async (portal, ref) =>
-    (await world.rows('select max(checked_at) as at from link_checks join adverts a on a.id = advert_id where listing_id = $1', [await idOf(portal, ref)]))[0].at;
+    (
+      await world.rows(
+        'select max(checked_at) as at from link_checks join adverts a on a.id = advert_id where listing_id = $1',
+        [await idOf(portal, ref)],
+      )
+    )[0].at;
 
   test('opening a listing that has had no visit for a day queues one', async () => {
     const portal = await portalWith(homes(3));
@@ -144,7 +160,9 @@ describe('visits for people', () => {
     await listing(portal, 'h0');
     await listing(portal, 'h1');
     await expect.poll(found, patiently).toHaveLength(2);
-    await expect.poll(() => found().find((card) => card.sourceRef === 'h1').lastCheckedAt, patiently).toBe(world.now().toISOString());
+    await expect
+      .poll(() => found().find((card) => card.sourceRef === 'h1').lastCheckedAt, patiently)
+      .toBe(world.now().toISOString());
     expect(portal.visits.sort()).toEqual(['h0', 'h1']);
     world.wait(0.5);
   });
@@ -161,7 +179,11 @@ describe('visits for people', () => {
     world.wait(0.01);
     await report(portal, 'h1');
     await expect.poll(() => checkedAt(portal, 'h1'), patiently).toEqual(world.now());
-    expect(await world.rows(`select from listing_history where kind = 'gone' and listing_id = $1`, [await idOf(portal, 'h0')])).toEqual([]);
+    expect(
+      await world.rows(`select from listing_history where kind = 'gone' and listing_id = $1`, [
+        await idOf(portal, 'h0'),
+      ]),
+    ).toEqual([]);
     expect(found()).toHaveLength(20);
 
     portal.pages.h2 = 404;

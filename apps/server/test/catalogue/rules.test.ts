@@ -33,13 +33,17 @@ function plainPlacement(arrivals, candidates) {
 test('placing arrivals equals taking the closest of all pairs again and again, in any order', async () => {
   const listed = fc.tuple(home, fc.integer({ min: 100, max: 115 }));
   await fc.assert(
-    fc.asyncProperty(fc.array(home, { maxLength: 25, size: 'max' }), fc.array(listed, { maxLength: 25, size: 'max' }), async (left, right) => {
-      const arrivals = left.map((each, index) => ({ ...each, key: String(100 + index) }));
-      const candidates = right.map(([each, key]) => ({ ...each, key: String(key), role: 'active' }));
-      const expected = plainPlacement(arrivals, candidates);
-      expect(await placeArrivals(arrivals, candidates)).toEqual(expected);
-      expect(await placeArrivals(arrivals.toReversed(), candidates.toReversed())).toEqual(expected);
-    }),
+    fc.asyncProperty(
+      fc.array(home, { maxLength: 25, size: 'max' }),
+      fc.array(listed, { maxLength: 25, size: 'max' }),
+      async (left, right) => {
+        const arrivals = left.map((each, index) => ({ ...each, key: String(100 + index) }));
+        const candidates = right.map(([each, key]) => ({ ...each, key: String(key), role: 'active' }));
+        const expected = plainPlacement(arrivals, candidates);
+        expect(await placeArrivals(arrivals, candidates)).toEqual(expected);
+        expect(await placeArrivals(arrivals.toReversed(), candidates.toReversed())).toEqual(expected);
+      },
+    ),
     seeded,
   );
 });
@@ -49,7 +53,13 @@ test('any pin within 30 m lies in a cell that is searched, anywhere in Thailand'
   fc.assert(
     fc.property(between(5.6, 20.5), between(97.3, 105.7), between(0, 2 * Math.PI), (lat, lng, angle) => {
       const east = (30 * METRE * Math.cos(angle)) / Math.cos((lat * Math.PI) / 180);
-      const cell = cellOf({ deal: 'sale', bedrooms: 3, approximate: false, lat: lat + 30 * METRE * Math.sin(angle), lng: lng + east });
+      const cell = cellOf({
+        deal: 'sale',
+        bedrooms: 3,
+        approximate: false,
+        lat: lat + 30 * METRE * Math.sin(angle),
+        lng: lng + east,
+      });
       expect(cellsNear(kindOf(cell), { lat, lng })).toContain(cell);
     }),
     { ...seeded, numRuns: 3000 },
@@ -77,5 +87,7 @@ test.each([
   const visits = Object.entries(kinds).flatMap(([kind, count]) =>
     Array(count).fill({ verdict: { kind }, offered: true, failedDays: 0, failedOn: null, heldAt: null }),
   );
-  expect(judgeVisits(visits, { at: 0, accepted: false, doubted: false }).filter(({ dies }) => dies)).toHaveLength(deaths);
+  expect(judgeVisits(visits, { at: 0, accepted: false, doubted: false }).filter(({ dies }) => dies)).toHaveLength(
+    deaths,
+  );
 });

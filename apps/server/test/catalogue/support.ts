@@ -24,17 +24,28 @@ export async function startPortal(name, options = {}) {
       return answer(response, portal.feed ?? (unchanged ? { status: 304, headers } : { headers, body }));
     }
     const ref = /^\/homes\/(.+)/.exec(request.url)?.[1];
-    if (!ref) return answer(response, request.url === '/robots.txt' ? { status: 404 } : { body: '<h1>Find a home</h1>' });
+    if (!ref)
+      return answer(response, request.url === '/robots.txt' ? { status: 404 } : { body: '<h1>Find a home</h1>' });
     portal.visits.push(ref);
     const page = await (portal.pages[ref] ?? portal.pages['*']);
-    answer(response, typeof page === 'number' ? { status: page } : (page ?? { body: `<h1>Condo ${ref}</h1><p>฿25,000</p>` }));
+    answer(
+      response,
+      typeof page === 'number' ? { status: page } : (page ?? { body: `<h1>Condo ${ref}</h1><p>฿25,000</p>` }),
+    );
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const origin = `http://127.0.0.1:${server.address().port}`;
   const portal = {
     name,
     origin,
-    entry: { portal: name, format: 'json', location: `${origin}/feed`, requestsPerSecond: 1000, checkLinks: false, ...options },
+    entry: {
+      portal: name,
+      format: 'json',
+      location: `${origin}/feed`,
+      requestsPerSecond: 1000,
+      checkLinks: false,
+      ...options,
+    },
     rows: [],
     feed: null,
     pages: {},
@@ -45,7 +56,15 @@ export async function startPortal(name, options = {}) {
   return portal;
 }
 
-export const HOME = { deal: 'rent', type: 'condo', price: 25_000, bedrooms: 2, area_m2: 60, city: 'Phuket', area: 'Kathu' };
+export const HOME = {
+  deal: 'rent',
+  type: 'condo',
+  price: 25_000,
+  bedrooms: 2,
+  area_m2: 60,
+  city: 'Phuket',
+  area: 'Kathu',
+};
 
 /** One server for a file. Each test has portals of its own, on ground of its own, and time only moves on. */
 export function useCatalogue(environment = {}) {

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Services } from '../../../services';
 import { epochMs } from '../../cards';
-import { createLinkChecker, type LinkVerdict } from '../../sources';
+import { createLinkChecker, type LinkChecker, type LinkVerdict } from '../../sources';
 import { goLive, revise, type Run } from '../revise';
 import { closedReason } from '../rules/freshness';
 import { judgeVisits, type Visit, type VisitContext } from '../rules/links';
@@ -22,8 +22,6 @@ export const LINK_COLUMNS = sql`
 /** Advert `a` is active, or would be if its link answered. */
 export const WORTH_VISITING = sql`
   a.url is not null and (a.inactive_at is null or (a.inactive_reason = 'dead_link' and a.standing = 'listed'))`;
-
-export type LinkChecker = ReturnType<typeof createLinkChecker>;
 
 const checkers = new WeakMap<Services, LinkChecker>();
 

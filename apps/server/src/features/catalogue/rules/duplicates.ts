@@ -101,9 +101,9 @@ export async function placeArrivals(
   for (const role of ['vanished', 'active', 'gone'] as const) {
     const free = candidates.filter((candidate) => candidate.role === role && !taken.has(candidate.key));
     const waiting = free.length === 0 ? [] : arrivals.filter(({ key }) => !placed.has(key));
-    for (const [arrival, { key }] of await pairClosest(waiting, free, role === 'vanished' ? REPOSTS : TWINS)) {
-      placed.set(arrival.key, { listingId: key, repost: role === 'vanished' });
-      taken.add(key);
+    for (const [arrival, listingId] of await pairClosest(waiting, free, role === 'vanished' ? REPOSTS : TWINS)) {
+      placed.set(arrival, { listingId, repost: role === 'vanished' });
+      taken.add(listingId);
     }
   }
   return placed;

@@ -58,6 +58,8 @@ function* spansOutward(
   }
 }
 
+type Fit = { key: string | undefined; areaGap: number; priceGap: number };
+
 /** One side's unpaired units, sorted so that the closest fit is found without trying them all. */
 class Shelves<Each extends Unit> {
   private readonly shelves = new Map<string | number, Each[]>();
@@ -71,12 +73,13 @@ class Shelves<Each extends Unit> {
     file(this.byKey, unit.key, unit);
   }
 
-  has(unit: Each): boolean {
-    return this.byKey.has(unit.key);
+  /** The units of a key, or none once it is taken. */
+  unitsOf(key: string): Each[] {
+    return this.byKey.get(key) ?? [];
   }
 
-  take({ key }: Each): void {
-    for (const unit of this.byKey.get(key)!) {
+  take(key: string): void {
+    for (const unit of this.unitsOf(key)) {
       for (const name of this.rule.filedOn(unit)) {
         const shelf = this.shelf(name)!;
         const near = firstWhere(shelf, 0, shelf.length, (other) => inShelfOrder(other, unit) >= 0);
@@ -86,25 +89,31 @@ class Shelves<Each extends Unit> {
     this.byKey.delete(key);
   }
 
-  closest(probe: Each): Each | undefined {
-    let best: Each | undefined;
-    let [bestArea, bestPrice] = [Infinity, Infinity];
-    for (const name of this.rule.looksOn(probe)) {
-      const shelf = this.shelf(name);
-      if (!shelf) continue;
-      for (const [start, end, areaGap] of spansOutward(shelf, 0, shelf.length, areaOf, areaOf(probe))) {
-        if (areaGap > bestArea) break;
-        for (const [from, to, priceGap] of spansOutward(shelf, start, end, priceOf, probe.price)) {
-          if (areaGap === bestArea && priceGap > bestPrice) break;
-          let index = from;
-          while (index < to && !this.rule.fits(probe, shelf[index]!)) index++;
-          if (index === to) continue;
-          if (best && areaGap === bestArea && priceGap === bestPrice && best.key <= shelf[index]!.key) continue;
-          [best, bestArea, bestPrice] = [shelf[index], areaGap, priceGap];
-        }
+  /** The key of the unit that fits any of `probes` most closely. */
+  closest(probes: readonly Each[]): string | undefined {
+    const best: Fit = { key: undefined, areaGap: Infinity, priceGap: Infinity };
+    for (const probe of probes) {
+      for (const name of this.rule.looksOn(probe)) {
+        const shelf = this.shelf(name);
+        if (shelf) this.improve(best, probe, shelf);
       }
     }
-    return best;
+    return best.key;
+  }
+
+  private improve(best: Fit, probe: Each, shelf: Each[]): void {
+    for (const [start, end, areaGap] of spansOutward(shelf, 0, shelf.length, areaOf, areaOf(probe))) {
+      if (areaGap > best.areaGap) return;
+      for (const [from, to, priceGap] of spansOutward(shelf, start, end, priceOf, probe.price)) {
+        if (areaGap === best.areaGap && priceGap > best.priceGap) break;
+        let index = from;
+        while (index < to && !this.rule.fits(probe, shelf[index]!)) index++;
+        if (index === to) continue;
+        const { key } = shelf[index]!;
+        const tied = areaGap === best.areaGap && priceGap === best.priceGap;
+        if (!tied || key < best.key!) Object.assign(best, { key, areaGap, priceGap });
+      }
+    }
   }
 
   private shelf(name: string | number): Each[] | undefined {
@@ -121,38 +130,38 @@ export function file<Name, Each>(groups: Map<Name, Each[]>, name: Name, item: Ea
 }
 
 /**
- * Pairs each of `left` with at most one of `right`, as if the closest pair of all (by floor area, then price, then
- * keys) were taken again and again. So neither the order of the input nor stopping half way changes the result.
+ * Pairs keys of `left` with keys of `right`, as if the closest pair of all (by floor area, then price, then keys)
+ * were taken again and again. So neither the order of the input nor stopping half way changes the result.
  * It follows a chain of closest fits until two choose each other, which takes a few searches for each unit.
  */
 export async function pairClosest<Each extends Unit>(
   left: readonly Each[],
   right: readonly Each[],
   rule: PairRule<Each>,
-): Promise<[Each, Each][]> {
+): Promise<[string, string][]> {
   if (right.length === 0) return [];
   const sides = [new Shelves(rule), new Shelves(rule)] as const;
   await eachGently(right, (unit) => sides[1].add(unit));
-  const hopeful: Each[] = [];
+  const hopeful: string[] = [];
   await eachGently(left, (unit) => {
-    if (!sides[1].closest(unit)) return;
-    hopeful.push(unit);
+    if (sides[1].closest([unit]) === undefined) return;
+    hopeful.push(unit.key);
     sides[0].add(unit);
   });
 
-  const pairs: [Each, Each][] = [];
+  const pairs: [string, string][] = [];
   for (const first of hopeful) {
     for (const chain = [first]; chain.length > 0; await breathe()) {
-      const unit = chain.at(-1)!;
+      const key = chain.at(-1)!;
       const onLeft = chain.length % 2 === 1;
       const [own, other] = onLeft ? sides : [sides[1], sides[0]];
-      const fit = own.has(unit) ? other.closest(unit) : undefined;
-      if (!fit) chain.pop();
+      const fit = other.closest(own.unitsOf(key));
+      if (fit === undefined) chain.pop();
       else if (fit !== chain.at(-2)) chain.push(fit);
       else {
-        own.take(unit);
+        own.take(key);
         other.take(fit);
-        pairs.push(onLeft ? [unit, fit] : [fit, unit]);
+        pairs.push(onLeft ? [key, fit] : [fit, key]);
       }
     }
   }
