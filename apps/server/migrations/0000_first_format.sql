@@ -93,7 +93,11 @@ CREATE TABLE "adverts" (
 	"confirmed_at" timestamp (3) with time zone,
 	"link_confirmed_at" timestamp (3) with time zone,
 	"inactive_at" timestamp (3) with time zone,
-	"inactive_reason" text
+	"inactive_reason" text,
+	"standing" text DEFAULT 'listed' NOT NULL,
+	"held_at" timestamp (3) with time zone,
+	"moved_from" text,
+	"cell" bigint
 );
 --> statement-breakpoint
 CREATE TABLE "catalogue" (
@@ -130,11 +134,19 @@ CREATE TABLE "listings" (
 	"revision" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "runs" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "runs_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "source_reads" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "source_reads_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"source_id" integer NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
-	"outcome" text NOT NULL
+	"outcome" text NOT NULL,
+	"error" text,
+	"refusals" jsonb DEFAULT '[]'::jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sources" (
@@ -142,7 +154,26 @@ CREATE TABLE "sources" (
 	"portal" text NOT NULL,
 	"origin" text,
 	"last_good_read_at" timestamp (3) with time zone,
+	"last_read_failed" boolean DEFAULT false NOT NULL,
+	"imported_at" timestamp (3) with time zone,
+	"validator" text,
+	"links_per_second" double precision,
 	CONSTRAINT "sources_portal_unique" UNIQUE("portal")
+);
+--> statement-breakpoint
+CREATE TABLE "link_check_days" (
+	"day" date PRIMARY KEY NOT NULL,
+	"by_runs" integer DEFAULT 0 NOT NULL,
+	"for_people" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "link_checks" (
+	"advert_id" bigint PRIMARY KEY NOT NULL,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	"evidence" text,
+	"failed_days" smallint NOT NULL,
+	"failed_on" date,
+	"held_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -199,11 +230,15 @@ CREATE UNIQUE INDEX "chat_messages_thread_id_send_id_role_index" ON "chat_messag
 CREATE INDEX "chat_threads_user_id_updated_at_index" ON "chat_threads" USING btree ("user_id","updated_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "adverts_source_id_ref_index" ON "adverts" USING btree ("source_id","ref");--> statement-breakpoint
 CREATE INDEX "adverts_listing_id_index" ON "adverts" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "adverts_cell" ON "adverts" USING btree ("cell") WHERE cell is not null;--> statement-breakpoint
+CREATE INDEX "adverts_unconfirmed" ON "adverts" USING btree ("source_id") WHERE inactive_at is null and standing <> 'listed';--> statement-breakpoint
+CREATE INDEX "adverts_expiring" ON "adverts" USING btree ("expires_at") WHERE inactive_at is null and expires_at is not null;--> statement-breakpoint
 CREATE INDEX "listing_history_listing_id_index" ON "listing_history" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "listing_history_active_until" ON "listing_history" USING btree ("until") WHERE kind <> 'gone';--> statement-breakpoint
 CREATE INDEX "listing_history_gone_at" ON "listing_history" USING btree ("at") WHERE kind = 'gone';--> statement-breakpoint
 CREATE INDEX "listing_history_repriced" ON "listing_history" USING btree ("revision") WHERE price_before is not null;--> statement-breakpoint
 CREATE INDEX "listings_revision_id_index" ON "listings" USING btree ("revision","id");--> statement-breakpoint
 CREATE INDEX "source_reads_at_index" ON "source_reads" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "link_checks_held" ON "link_checks" USING btree ("advert_id") WHERE held_at is not null;--> statement-breakpoint
 CREATE INDEX "photos_content_index" ON "photos" USING btree ("content");--> statement-breakpoint
 CREATE INDEX "saved_listings_listing_id_index" ON "saved_listings" USING btree ("listing_id");
