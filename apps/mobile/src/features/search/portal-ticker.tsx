@@ -24,24 +24,18 @@ export function PortalTicker(): ReactElement {
   if (portals.length === 0) return <View className="h-11 flex-1" />;
 
   const copies = lap > 0 ? Math.ceil(window.width / lap) + 1 : 1;
-  const names = portals.map(({ name }) => name).join(', ');
   return (
-    <Tap
-      still
-      aria-label={`${t('search.sources')} ${names}. ${t(paused ? 'search.playTicker' : 'search.pauseTicker')}`}
-      onPress={() => setPaused(!paused)}
-      className="h-11 flex-1 flex-row items-center"
-    >
+    <View className="h-11 flex-1 flex-row items-center">
       <Text variant="caption" tone="muted">
         {t('search.sources')}
       </Text>
-      <View aria-hidden className="pointer-events-none flex-1">
+      <View className="flex-1">
         {/* Only a scroll view lets a row grow past the screen's edge. */}
         <ScrollView horizontal scrollEnabled={false} showsHorizontalScrollIndicator={false}>
           <Marquee distance={lap} durationMs={lap * MS_PER_POINT} moving={lap > 0 && focused && !paused}>
             {Array.from({ length: copies }, (_, copy) => (
               <View
-                key={copy}
+                key={copy} aria-hidden={copy > 0}
                 className="flex-row"
                 onLayout={({ nativeEvent: { layout } }) => copy === 0 && layout.width > 0 && setLap(layout.width)}
               >
@@ -67,6 +61,7 @@ export function PortalTicker(): ReactElement {
           style={StyleSheet.absoluteFill}
         />
       </View>
-    </Tap>
+<Tap still aria-label={t(paused ? 'search.playTicker' : 'search.pauseTicker')} onPress={() => setPaused(!paused)} className="absolute inset-0" />
+    </View>
   );
 }

@@ -1,0 +1,2 @@
+export { setUpApp } from './app';
+export { setConnected } from './network';

@@ -1,0 +1,1 @@
+// Jest compiles no CSS, so class names have no effect in these tests.

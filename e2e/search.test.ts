@@ -1,0 +1,166 @@
+import { beforeAll, describe, expect, test } from 'vitest';
+import { axeViolations, cards, screenshot, setUpWebsite, swipe } from './support';
+
+const site = setUpWebsite();
+const button = (page, name) => page.getByRole('button', { name });
+const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+const list = (page) => page.getByTestId('browse-list').filter({ visible: true });
+const query = (page) => Object.fromEntries(new URL(page.url()).searchParams);
+
+/** Scrolls the list to its end, and returns the text of each card by its link. */
+async function readAllCards(page, total) {
+  const seen = new Map();
+  await expect
+    .poll(
+      async () => {
+        const shown = await cards(page).evaluateAll((all) => all.map((card) => [card.querySelector('a').href, card.innerText]));
+        for (const [href, text] of shown) seen.set(href, text);
+        await list(page).evaluate((element) => element.scrollBy(0, 500));
+        return seen.size;
+      },
+      { interval: 100, timeout: 90_000 },
+    )
+    .toBe(total);
+  return [...seen.values()];
+}
+
+beforeAll(() =>
+  site.server.seed(
+    Array.from({ length: 96 }, (_, index) => ({
+      deal: index < 80 ? 'rent' : 'sale',
+      priceThb: index < 80 ? 10_000 + index * 500 : 4_000_000 + index,
+      bedrooms: index % 4,
+      ...(index % 5 === 0 ? { city: 'Bangkok', areaName: 'Sathorn' } : { areaName: index % 2 ? 'Kata' : 'Patong' }),
+      photos: [1, 2, 3].map((photo) => `${site.server.url}/api/no-photo-${photo}`),
+    })),
+  ),
+);
+
+test('Acceptance check 1: a guest who chooses Rent, Phuket and 2 bedrooms sees only such homes', async () => {
+  const page = await site.open();
+  await page.getByRole('radio', { name: 'Rent' }).tap();
+  await button(page, 'Filters').tap();
+  await page.getByRole('checkbox', { name: 'Phuket', exact: true }).tap();
+  await page.getByRole('radio', { name: '2+' }).tap();
+  await button(page, 'Apply · 32 homes').tap();
+  await heading(page, '32 homes').waitFor();
+
+  expect(query(page)).toEqual({ deal: 'rent', cities: 'Phuket', bedroomsMin: '2' });
+  for (const text of await readAllCards(page, 32)) expect(text).toMatch(/For rent[^]*Phuket[^]*[23] beds/);
+});
+
+test('a minimum above the maximum cannot be applied, and closing the panel changes nothing', async () => {
+  const page = await site.open();
+  await button(page, /^Price/).tap();
+  await page.getByLabel('Minimum').fill('50,000');
+  await page.getByLabel('Maximum').fill('20000');
+  await page.getByText('The minimum must not be more than the maximum.').waitFor();
+  expect(await button(page, /^Apply/).isDisabled()).toBe(true);
+
+  await page.getByLabel('Minimum').fill('๑๙๐๐๐');
+  await button(page, 'Apply · 3 homes').waitFor();
+  await button(page, 'Close').tap();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await heading(page, '80 homes').waitFor();
+});
+
+test('a link sets the filters and the sort, and what is wrong in it is left out', async () => {
+  const page = await site.open('/?deal=rent&areas=Kata&sort=price_desc&types=castle&priceMin=lots');
+  await heading(page, '32 homes').waitFor();
+  await expect.poll(() => cards(page).first().innerText()).toContain('49,500 THB/month');
+  await button(page, /^Sort by/).tap();
+  await page.getByRole('radio', { name: 'Lowest price' }).tap();
+  await expect.poll(() => cards(page).first().innerText()).toContain('10,500 THB/month');
+  expect(query(page)).toEqual({ deal: 'rent', areas: 'Kata', sort: 'price_asc' });
+});
+
+test('a search that finds nothing offers to clear the filters', async () => {
+  const page = await site.open('/?deal=sale&priceMax=5');
+  await button(page, 'Clear filters').tap();
+  await heading(page, '16 homes').waitFor();
+});
+
+test.each(['phone', 'desktop'])('back and forward keep the filters and the scroll position on a %s', async (profile) => {
+  const page = await site.open('/?deal=rent&cities=Phuket', { profile });
+  await cards(page).first().waitFor();
+  await list(page).evaluate((element) => element.scrollTo(0, 1500));
+  const inView = () =>
+    list(page).evaluate((element) =>
+      [...element.querySelectorAll('a')]
+        .filter((link) => link.getBoundingClientRect().top > 100 && link.getBoundingClientRect().top < innerHeight - 150)
+        .map((link) => `${link.pathname} ${Math.round(link.getBoundingClientRect().top)}`)
+        .sort(),
+    );
+  await expect.poll(inView).not.toEqual([]);
+  const before = await inView();
+
+  await page.locator(`a[href="${before[0].split(' ')[0]}"]`).dispatchEvent('click');
+  await page.waitForURL(/\/listing\//);
+  for (const step of ['goBack', 'goForward', 'goBack']) {
+    await page[step]();
+    await list(page).waitFor({ state: step === 'goBack' ? 'visible' : 'hidden' });
+  }
+  await expect.poll(inView).toEqual(before);
+  expect(query(page)).toEqual({ deal: 'rent', cities: 'Phuket' });
+});
+
+test('the Retry row recovers the first page and a later one', async () => {
+  site.server.faults.add('/listings', 500);
+  const page = await site.open('/?deal=rent&areas=Kata');
+  await button(page, 'Retry').waitFor();
+  site.server.faults.clear();
+  await button(page, 'Retry').tap();
+  await cards(page).first().waitFor();
+
+  site.server.faults.add('/listings', 500);
+  await expect.poll(() => (list(page).evaluate((element) => element.scrollBy(0, 9000)), button(page, 'Retry').count())).toBe(1);
+  site.server.faults.clear();
+  await button(page, 'Retry').dispatchEvent('click');
+  await list(page).evaluate((element) => element.scrollTo(0, 0));
+  await readAllCards(page, 32);
+});
+
+test('a swipe turns the photos of a card without opening it', async () => {
+  const page = await site.open();
+  await swipe(cards(page).first().getByRole('group'), { x: -220 });
+  await page.getByText('2/3').waitFor();
+  expect(new URL(page.url()).pathname).toBe('/');
+});
+
+test('pulling down brings in new listings', async () => {
+  const page = await site.open('/?deal=sale&types=land');
+  await heading(page, '0 homes').waitFor();
+  await site.server.seed([{ deal: 'sale', type: 'land', priceThb: 9_000_000, bedrooms: 0 }]);
+  await swipe(list(page), { y: 240 });
+  await heading(page, '1 home').waitFor();
+  expect(await cards(page).innerText()).not.toContain('Studio');
+});
+
+test('the filters can be set with the keyboard alone', async () => {
+  const page = await site.open('/', { profile: 'desktop' });
+  await button(page, 'Filters').press('Enter');
+  await page.getByRole('checkbox', { name: 'Bangkok' }).press('Space');
+  await button(page, 'Apply · 16 homes').press('Enter');
+  await heading(page, '16 homes').waitFor();
+  await button(page, /^Filters/).press('Enter');
+  await page.getByRole('dialog').waitFor();
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+});
+
+describe.each(['phone', 'desktop'])('on a %s', (profile) => {
+  test.each([
+    ['en', 'Filters'],
+    ['th', 'ตัวกรอง'],
+  ])('Search and its filter panel pass axe in %s', async (language, filters) => {
+    const page = await site.open('/', { profile, language });
+    await cards(page).first().waitFor();
+    await screenshot(page, `search-${profile}-${language}`);
+    expect(await axeViolations(page)).toEqual([]);
+    await button(page, filters).click();
+    await page.getByRole('dialog').getByRole('checkbox').first().hover();
+    await screenshot(page, `filters-${profile}-${language}`);
+    expect(await axeViolations(page)).toEqual([]);
+    expect(await page.locator('html').getAttribute('lang')).toBe(language);
+  });
+});
