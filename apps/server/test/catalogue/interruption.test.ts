@@ -31,8 +31,9 @@ function awkwardFeeds(day) {
 describe('in one process', () => {
   async function replay({ services, dir }, { reverse = false, stopEvery = null } = {}) {
     await services.pool.query('truncate sources, adverts, listings, listing_history, source_reads, runs cascade');
-    for (const day of [0, 1, 2]) {
-      const feeds = awkwardFeeds(day).map((rows) => (reverse ? rows.toReversed() : rows));
+    // On the third day the first day's adverts return.
+    for (const [day, version] of [0, 1, 0, 2].entries()) {
+      const feeds = awkwardFeeds(version).map((rows) => (reverse ? rows.toReversed() : rows));
       const sources = await loadSources(await writeSources(dir, feeds));
       const input = { sources: reverse ? sources.toReversed() : sources, asOf: asOf(day) };
       let left = stopEvery ?? Infinity;
