@@ -1,7 +1,3 @@
-import type { Feature } from '../../feature';
-import type { Task } from '../../task';
-
-export const pulseFeature: Feature = {};
-
-/** Builds every finished week that is missing. */
-export const buildPulse: Task<{ asOf?: string }, { weeks: string[] }> = async () => ({ weeks: [] });
+export { buildPulse } from './build';
+export { latestFigures } from './latest-figures';
+export { pulseFeature } from './routes';
