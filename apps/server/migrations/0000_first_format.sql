@@ -183,6 +183,26 @@ CREATE TABLE "photos" (
 	"needed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "pulse_snapshots" (
+	"place" text NOT NULL,
+	"segment" text NOT NULL,
+	"week_start" date NOT NULL,
+	"deal" text NOT NULL,
+	"city" text NOT NULL,
+	"area_name" text NOT NULL,
+	"figures" json NOT NULL,
+	CONSTRAINT "pulse_snapshots_place_week_start_segment_deal_pk" PRIMARY KEY("place","week_start","segment","deal")
+);
+--> statement-breakpoint
+CREATE TABLE "pulse_weeks" (
+	"week_start" date PRIMARY KEY NOT NULL,
+	"build" integer GENERATED ALWAYS AS IDENTITY (sequence name "pulse_weeks_build_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"all_read" boolean NOT NULL,
+	"went_stale" boolean NOT NULL,
+	"last_event_id" bigint NOT NULL,
+	CONSTRAINT "pulse_weeks_build_unique" UNIQUE("build")
+);
+--> statement-breakpoint
 CREATE TABLE "heart_taps" (
 	"user_id" uuid NOT NULL,
 	"listing_id" uuid NOT NULL,
@@ -241,4 +261,5 @@ CREATE INDEX "listings_revision_id_index" ON "listings" USING btree ("revision",
 CREATE INDEX "source_reads_at_index" ON "source_reads" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "link_checks_held" ON "link_checks" USING btree ("advert_id") WHERE held_at is not null;--> statement-breakpoint
 CREATE INDEX "photos_content_index" ON "photos" USING btree ("content");--> statement-breakpoint
+CREATE INDEX "pulse_snapshots_week_start_index" ON "pulse_snapshots" USING btree ("week_start");--> statement-breakpoint
 CREATE INDEX "saved_listings_listing_id_index" ON "saved_listings" USING btree ("listing_id");
