@@ -13,7 +13,9 @@ async function readAllCards(page, total) {
   await expect
     .poll(
       async () => {
-        const shown = await cards(page).evaluateAll((all) => all.map((card) => [card.querySelector('a').href, card.innerText]));
+        const shown = await cards(page).evaluateAll((all) =>
+          all.map((card) => [card.querySelector('a').href, card.innerText]),
+        );
         for (const [href, text] of shown) seen.set(href, text);
         await list(page).evaluate((element) => element.scrollBy(0, 500));
         return seen.size;
@@ -80,29 +82,34 @@ test('a search that finds nothing offers to clear the filters', async () => {
   await heading(page, '16 homes').waitFor();
 });
 
-test.each(['phone', 'desktop'])('back and forward keep the filters and the scroll position on a %s', async (profile) => {
-  const page = await site.open('/?deal=rent&cities=Phuket', { profile });
-  await cards(page).first().waitFor();
-  await list(page).evaluate((element) => element.scrollTo(0, 1500));
-  const inView = () =>
-    list(page).evaluate((element) =>
-      [...element.querySelectorAll('a')]
-        .filter((link) => link.getBoundingClientRect().top > 100 && link.getBoundingClientRect().top < innerHeight - 150)
-        .map((link) => `${link.pathname} ${Math.round(link.getBoundingClientRect().top)}`)
-        .sort(),
-    );
-  await expect.poll(inView).not.toEqual([]);
-  const before = await inView();
+test.each(['phone', 'desktop'])(
+  'back and forward keep the filters and the scroll position on a %s',
+  async (profile) => {
+    const page = await site.open('/?deal=rent&cities=Phuket', { profile });
+    await cards(page).first().waitFor();
+    await list(page).evaluate((element) => element.scrollTo(0, 1500));
+    const inView = () =>
+      list(page).evaluate((element) =>
+        [...element.querySelectorAll('a')]
+          .filter(
+            (link) => link.getBoundingClientRect().top > 100 && link.getBoundingClientRect().top < innerHeight - 150,
+          )
+          .map((link) => `${link.pathname} ${Math.round(link.getBoundingClientRect().top)}`)
+          .sort(),
+      );
+    await expect.poll(inView).not.toEqual([]);
+    const before = await inView();
 
-  await page.locator(`a[href="${before[0].split(' ')[0]}"]`).dispatchEvent('click');
-  await page.waitForURL(/\/listing\//);
-  for (const step of ['goBack', 'goForward', 'goBack']) {
-    await page[step]();
-    await list(page).waitFor({ state: step === 'goBack' ? 'visible' : 'hidden' });
-  }
-  await expect.poll(inView).toEqual(before);
-  expect(query(page)).toEqual({ deal: 'rent', cities: 'Phuket' });
-});
+    await page.locator(`a[href="${before[0].split(' ')[0]}"]`).dispatchEvent('click');
+    await page.waitForURL(/\/listing\//);
+    for (const step of ['goBack', 'goForward', 'goBack']) {
+      await page[step]();
+      await list(page).waitFor({ state: step === 'goBack' ? 'visible' : 'hidden' });
+    }
+    await expect.poll(inView).toEqual(before);
+    expect(query(page)).toEqual({ deal: 'rent', cities: 'Phuket' });
+  },
+);
 
 test('the Retry row recovers the first page and a later one', async () => {
   site.server.faults.add('/listings', 500);
@@ -113,7 +120,9 @@ test('the Retry row recovers the first page and a later one', async () => {
   await cards(page).first().waitFor();
 
   site.server.faults.add('/listings', 500);
-  await expect.poll(() => (list(page).evaluate((element) => element.scrollBy(0, 9000)), button(page, 'Retry').count())).toBe(1);
+  await expect
+    .poll(() => (list(page).evaluate((element) => element.scrollBy(0, 9000)), button(page, 'Retry').count()))
+    .toBe(1);
   site.server.faults.clear();
   await button(page, 'Retry').dispatchEvent('click');
   await list(page).evaluate((element) => element.scrollTo(0, 0));

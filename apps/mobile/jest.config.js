@@ -14,7 +14,9 @@ function project(platform) {
     globalSetup: support('build-server.js'),
     setupFilesAfterEnv: [support('device.js')],
     moduleNameMapper: { '\\.css$': support('no-styles.js'), '^axios$': axios, ...preset.moduleNameMapper },
-    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(@shopify/flash-list|')),
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@shopify/flash-list|'),
+    ),
   };
 }
 

@@ -7,7 +7,9 @@ export const cards = (page) => page.getByTestId('listing-card').filter({ visible
 /** Waits for fades and slides to end, which would otherwise be measured half way. */
 export function animationsDone(page) {
   return page.waitForFunction(() =>
-    document.getAnimations().every((each) => each.playState !== 'running' || each.effect.getTiming().iterations === Infinity),
+    document
+      .getAnimations()
+      .every((each) => each.playState !== 'running' || each.effect.getTiming().iterations === Infinity),
   );
 }
 
@@ -16,7 +18,9 @@ export async function axeViolations(page) {
   await animationsDone(page);
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => globalThis.axe.run());
-  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`));
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
+  );
 }
 
 /** Drags a finger from the middle of an element. A mouse drag would also press it. */

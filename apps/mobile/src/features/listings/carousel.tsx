@@ -8,11 +8,13 @@ import { IconButton, Photo, Text } from '@/ui';
 interface Props {
   photos: string[];
   title: string;
-  onPress: () => void;
+  onPress: (page: number) => void;
+  /** At the top of a listing's own screen: sharper, with the counter clear of the content, and pressed by a pinch too. */
+  hero?: boolean;
 }
 
 /** Swipeable photos that fill their parent. Only the first is fetched until someone reaches for the next. */
-export function Carousel({ photos, title, onPress }: Props): ReactElement {
+export function Carousel({ photos, title, onPress, hero }: Props): ReactElement {
   const t = useT();
   const desktop = useDesktop();
   const scroller = useRef<ScrollView>(null);
@@ -33,7 +35,14 @@ export function Carousel({ photos, title, onPress }: Props): ReactElement {
   );
 
   return (
-    <View className={clsx('flex-1', desktop && 'group')} onPointerEnter={() => setReached(true)}>
+    <View
+      className={clsx('flex-1', desktop && 'group')}
+      onPointerEnter={() => setReached(true)}
+      onTouchStart={({ nativeEvent }) => {
+        setReached(true);
+        if (hero && nativeEvent.touches.length === 2) onPress(index);
+      }}
+    >
       <ScrollView
         ref={scroller}
         horizontal
@@ -55,17 +64,24 @@ export function Carousel({ photos, title, onPress }: Props): ReactElement {
             key={page}
             accessible={false}
             tabIndex={-1}
-            onPress={onPress}
+            onPress={() => onPress(page)}
             className="flex-1 bg-recess web:snap-start web:snap-always"
           >
-            {Math.abs(page - index) <= Number(reached) && <Photo path={path} className="flex-1" />}
+            {Math.abs(page - index) <= Number(reached) && (
+              <Photo path={path} size={hero ? 'full' : 'card'} className="flex-1" />
+            )}
           </Pressable>
         ))}
       </ScrollView>
       {desktop && index > 0 && arrow(-1)}
       {desktop && index < pages.length - 1 && arrow(1)}
       {pages.length > 1 && (
-        <View className="pointer-events-none absolute bottom-3 right-3 rounded-full bg-black/60 px-2.5 py-1">
+        <View
+          className={clsx(
+            'pointer-events-none absolute right-3 rounded-full bg-black/60 px-2.5 py-1',
+            hero && !desktop ? 'bottom-10' : 'bottom-3',
+          )}
+        >
           <Text variant="caption" weight="semibold">{`${index + 1}/${pages.length}`}</Text>
         </View>
       )}

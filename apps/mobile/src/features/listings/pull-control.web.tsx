@@ -25,10 +25,20 @@ export function PullControl({ refreshing, onRefresh, children }: RefreshControlP
 
   const shown = refreshing ? 1 : pulled;
   return (
-    <div className="relative flex min-h-0 flex-1 flex-col *:overscroll-y-contain" onTouchStart={begin} onTouchMove={move} onTouchEnd={end} onTouchCancel={() => setPulled(0)}>
+    <div
+      className="relative flex min-h-0 flex-1 flex-col *:overscroll-y-contain"
+      onTouchStart={begin}
+      onTouchMove={move}
+      onTouchEnd={end}
+      onTouchCancel={() => setPulled(0)}
+    >
       {children}
       {shown > 0 && (
-        <div aria-hidden className="absolute self-center rounded-full bg-recess p-2.5" style={{ top: shown * 48 - 24, opacity: shown }}>
+        <div
+          aria-hidden
+          className="absolute self-center rounded-full bg-recess p-2.5"
+          style={{ top: shown * 48 - 24, opacity: shown }}
+        >
           <ActivityIndicator animating={refreshing} hidesWhenStopped={false} color={colors.link} />
         </div>
       )}

@@ -4,7 +4,10 @@ import { isOnline } from '@/lib';
 import { PullControl } from './pull-control';
 
 /** A scroll view's refresh control, which spins until `onRefresh` settles. */
-export function PullToRefresh({ onRefresh, ...frame }: ViewProps & { onRefresh: () => Promise<unknown> }): ReactElement {
+export function PullToRefresh({
+  onRefresh,
+  ...frame
+}: ViewProps & { onRefresh: () => Promise<unknown> }): ReactElement {
   const [refreshing, setRefreshing] = useState(false);
   const refresh = (): void => {
     if (!isOnline()) return;

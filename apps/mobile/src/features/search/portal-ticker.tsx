@@ -26,7 +26,7 @@ export function PortalTicker(): ReactElement {
   const copies = lap > 0 ? Math.ceil(window.width / lap) + 1 : 1;
   return (
     <View className="h-11 flex-1 flex-row items-center">
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" className="pr-1">
         {t('search.sources')}
       </Text>
       <View className="flex-1">
@@ -35,7 +35,8 @@ export function PortalTicker(): ReactElement {
           <Marquee distance={lap} durationMs={lap * MS_PER_POINT} moving={lap > 0 && focused && !paused}>
             {Array.from({ length: copies }, (_, copy) => (
               <View
-                key={copy} aria-hidden={copy > 0}
+                key={copy}
+                aria-hidden={copy > 0}
                 className="flex-row"
                 onLayout={({ nativeEvent: { layout } }) => copy === 0 && layout.width > 0 && setLap(layout.width)}
               >
@@ -55,13 +56,18 @@ export function PortalTicker(): ReactElement {
         </ScrollView>
         <LinearGradient
           colors={[colors.page, CLEAR, CLEAR, colors.page]}
-          locations={[0.01, 0.08, 0.9, 1]}
+          locations={[0.01, 0.1, 0.9, 1]}
           start={[0, 0]}
           end={[1, 0]}
           style={StyleSheet.absoluteFill}
         />
       </View>
-<Tap still aria-label={t(paused ? 'search.playTicker' : 'search.pauseTicker')} onPress={() => setPaused(!paused)} className="absolute inset-0" />
+      <Tap
+        still
+        aria-label={t(paused ? 'search.playTicker' : 'search.pauseTicker')}
+        onPress={() => setPaused(!paused)}
+        className="absolute inset-0"
+      />
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { useLanguage } from '@/i18n';
 import { useDesktop } from '@/lib';
 import { colors, typefaces } from '@/theme';
 import { ConfirmHost, iconFont, ToastHost } from '@/ui';
+import { keepOfflineCopy } from './offline-copy';
 import { OfflineStrip } from './offline-strip';
 import { TopNavigation } from './top-navigation';
 
@@ -25,7 +26,9 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const ready = loaded || !!failure;
 
   useEffect(() => {
-    if (ready) void SplashScreen.hideAsync();
+    if (!ready) return;
+    void SplashScreen.hideAsync();
+    keepOfflineCopy();
   }, [ready]);
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = language;

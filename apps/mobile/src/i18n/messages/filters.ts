@@ -6,7 +6,7 @@ export const filters = defineMessages({
     place: 'Location',
     city: 'City',
     area: 'Area',
-    type: 'Property type',
+    type: 'Type',
     price: 'Price',
     monthlyPrice: 'Price per month',
     priceMin: 'Minimum (THB)',

@@ -1,0 +1,2 @@
+import './src/lib/no-eval';
+import 'expo-router/entry';
