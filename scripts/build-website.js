@@ -1,12 +1,49 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { generateSW } from 'workbox-build';
 import { run } from './run.js';
 import { ROOT, unlessCurrent } from './stamp.js';
 
 const APP = join(ROOT, 'apps/mobile');
 const OUTPUT = join(APP, 'dist');
 const NOT_INPUTS = ['dist', 'node_modules', 'test', 'android', 'ios', '.expo'];
+
+/** Lets the website start, and show the photos that it has seen, with no network. */
+function writeServiceWorker() {
+  return generateSW({
+    swDest: join(OUTPUT, 'sw.js'),
+    globDirectory: OUTPUT,
+    globPatterns: ['**/*.{html,js,css,ttf,ico}'],
+    // Workbox skips node_modules unless told otherwise, and the fonts are exported under that name.
+    globIgnores: [],
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(api|sample[^/]*|\.well-known)\//],
+    skipWaiting: true,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    runtimeCaching: [
+      {
+        urlPattern: ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith('/api/media/'),
+        handler: 'CacheFirst',
+        options: {
+          cacheName: 'photos',
+          expiration: { maxEntries: 1500, purgeOnQuotaError: true },
+          // The stand-in for a photo that could not be fetched is marked no-store.
+          plugins: [
+            {
+              cacheWillUpdate: async ({ response }) =>
+                response.ok && response.headers.get('cache-control') !== 'no-store' ? response : null,
+            },
+          ],
+        },
+      },
+    ],
+  });
+}
 
 function compressAhead() {
   for (const name of readdirSync(OUTPUT, { recursive: true }).filter((file) => /\.(js|css|ttf|json)$/.test(file))) {
@@ -26,6 +63,7 @@ export function buildWebsite() {
       cwd: APP,
       env: { NODE_ENV: 'production' },
     });
+    await writeServiceWorker();
     compressAhead();
   });
 }
