@@ -1,2 +1,6 @@
-export const useMember = (): { id: string } | null => null;
-export const whenSignedIn = (_action: () => void): void => {};
+export { closeGate, openGate, useGate, whenSignedIn } from './gate';
+export { currentMember, onAccountChange, useMember, useMemberId } from './member';
+export { onOtherTabWrite } from './other-tabs';
+export { acceptProfile, reloadProfile, updateProfile } from './profile';
+export { eraseAccount, finishSignOut, leaveAccount, signInWith } from './sign-in-out';
+export { isSessionEnd, sessionToken } from './tokens';

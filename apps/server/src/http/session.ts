@@ -15,6 +15,7 @@ export function signAccessToken({ signingKey, now }: Services, member: Member): 
   return new SignJWT({ sid: member.sessionId })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(member.id)
+    .setIssuedAt(now())
     .setExpirationTime(Math.floor(now().getTime() / 1000) + ACCESS_TOKEN_SECONDS)
     .sign(signingKey);
 }

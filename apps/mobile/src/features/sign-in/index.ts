@@ -1,1 +1,2 @@
-export const SignInSheet = (): null => null;
+export { GoogleReturn } from './google-return';
+export { SignInSheet } from './sign-in-sheet';
