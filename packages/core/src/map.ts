@@ -45,7 +45,7 @@ export function isWithin({ lat, lng }: { lat: number; lng: number }, bounds: Bou
 }
 
 /** Pins nearer than this, in points, would cover each other. */
-export const PIN_ROOM = { width: 68, height: 46 };
+export const PIN_ROOM = { width: 60, height: 42 };
 
 /** Whether no zoom would part a cluster, as with the flats of one tower, so that it must open as a list. */
 export function staysTogether({ bounds }: Cluster): boolean {

@@ -9,7 +9,7 @@ import {
 import type { Pin } from '../../services';
 
 /** Enough for a 4K window. A viewport that would need more is clustered at a wider zoom. */
-const MAX_CELLS = 8000;
+const MAX_CELLS = 10_000;
 
 class Group implements Bounds {
   count = 0;

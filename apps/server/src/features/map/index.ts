@@ -24,7 +24,7 @@ function checkBounds({ south, west, north, east }: Bounds, context: z.Refinement
 }
 
 const viewportQuery = z
-  .object({ ...areaFields, zoom: z.coerce.number().int().min(0).max(MAX_ZOOM).default(MIN_ZOOM) })
+  .object({ ...areaFields, zoom: z.coerce.number().min(0).max(MAX_ZOOM).default(MIN_ZOOM) })
   .superRefine(checkRanges)
   .superRefine(checkBounds);
 
