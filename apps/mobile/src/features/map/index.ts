@@ -1,3 +1,2 @@
-import type { ListingFilters } from '@haabaan/core/filters';
-
-export const ResultsMap = (_: { filters: ListingFilters }): null => null;
+export { LocationMap } from './location-map';
+export { ResultsMap } from './results-map';

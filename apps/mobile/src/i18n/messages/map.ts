@@ -1,3 +1,36 @@
 import { defineMessages } from '../define-messages';
 
-export const map = defineMessages({ en: {}, th: {} });
+export const map = defineMessages({
+  en: {
+    results: 'Map of results',
+    location: 'Map of %{place}',
+    homesHere: { one: '1 home here', other: '%{count} homes here' },
+    cluster: '%{count} homes from %{price}',
+    thousands: '%{amount}K',
+    millions: '%{amount}M',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    showAll: 'Show all matches',
+    noneInView: 'No matches in this part of the map.',
+    none: 'Nothing matches these filters.',
+    justGone: 'No longer on offer.',
+    credit: '© OpenStreetMap contributors',
+    missing: 'This version of the app has no map.',
+  },
+  th: {
+    results: 'แผนที่ผลการค้นหา',
+    location: 'แผนที่ %{place}',
+    homesHere: '%{count} ประกาศในจุดนี้',
+    cluster: '%{count} ประกาศ เริ่มต้น %{price}',
+    thousands: '%{amount}K',
+    millions: '%{amount} ล้าน',
+    zoomIn: 'ซูมเข้า',
+    zoomOut: 'ซูมออก',
+    showAll: 'แสดงทั้งหมด',
+    noneInView: 'ไม่มีประกาศในบริเวณนี้',
+    none: 'ไม่มีประกาศที่ตรงกับตัวกรอง',
+    justGone: 'ประกาศนี้ไม่มีแล้ว',
+    credit: '© ผู้ร่วมสร้าง OpenStreetMap',
+    missing: 'แอปเวอร์ชันนี้ไม่มีแผนที่',
+  },
+});
