@@ -1,0 +1,2 @@
+export { ListingScreen } from './listing-screen';
+export { PhotosScreen } from './viewer/photos-screen';
