@@ -38,6 +38,9 @@ export async function* unpacked(bytes: Bytes): Bytes {
   }
 }
 
+const PIECE_BYTES = 16 * 1024;
+
+/** UTF-8 in small pieces. Any other encoding fails, since its Thai would be read as nonsense. */
 export async function* decoded(bytes: Bytes): AsyncIterable<string> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const decode = (chunk: Uint8Array | undefined, fault: string): string => {
@@ -48,7 +51,10 @@ export async function* decoded(bytes: Bytes): AsyncIterable<string> {
     }
   };
   for await (const chunk of bytes) {
-    yield decode(chunk, 'It is not UTF-8 text. Export it as UTF-8; in Excel, save it as "CSV UTF-8"');
+    for (let start = 0; start < chunk.length; start += PIECE_BYTES) {
+      const piece = chunk.subarray(start, start + PIECE_BYTES);
+      yield decode(piece, 'It is not UTF-8 text. Export it as UTF-8; in Excel, save it as "CSV UTF-8"');
+    }
   }
   yield decode(undefined, 'It is cut short, or not UTF-8: it ends in the middle of a character');
 }

@@ -1,5 +1,6 @@
 import { open } from 'node:fs/promises';
 import { z } from 'zod';
+import { breathe } from '../../breathe';
 import { capped, decoded, unpacked, type Bytes } from './bytes';
 import { SourceError, type ReadContext, type ReadResult } from './contract';
 import { inMegabytes, LIMITS } from './limits';
@@ -23,7 +24,7 @@ export function asSourceError(error: unknown): unknown {
   return syscall ? new SourceError(`It could not be read: ${message}`) : error;
 }
 
-/** The text of a document, gzipped or not. */
+/** The text of a document, gzipped or not, in pieces small enough to let searches through between them. */
 export async function* documentText(bytes: Bytes, maxBytes: number): AsyncIterable<string> {
   const tooLarge = (): Error => new SourceError(`It is larger than ${inMegabytes(maxBytes)}`);
   let blank = true;
@@ -34,6 +35,7 @@ export async function* documentText(bytes: Bytes, maxBytes: number): AsyncIterab
       }
       blank &&= !text.trim();
       yield text;
+      await breathe();
     }
   } catch (error) {
     throw asSourceError(error);

@@ -12,6 +12,7 @@ export const LIMITS = {
   sitemapBytes: 50 * MB,
   pageBytes: 4 * MB,
   pageTags: 30_000,
+  pageNesting: 500,
   robotsBytes: MB / 2,
   redirects: 5,
   requestSeconds: 15,

@@ -1,15 +1,24 @@
 import { readFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
+import { findCity } from '@haabaan/core/places';
 import { boundedText } from '@haabaan/core/text';
 import { z } from 'zod';
 import { OperatorError } from '../../operator-error';
-import { FIELDS } from './fields';
+import { FIELDS, type Field } from './fields';
+import { readDeal, readType } from './values/kinds';
 
 const FORMAT_NAMES = ['csv', 'json', 'trovit', 'propertyhub', 'sitemap'] as const;
 
 const isWebAddress = (location: string): boolean => /^https?:\/\//i.test(location);
 
 const field = z.enum(FIELDS);
+
+/** A slip in one of these would otherwise refuse every row. */
+const DEFAULT_CHECKS: [Field, (text: string) => unknown, string][] = [
+  ['city', findCity, 'must be a Thai province, Pattaya, Hua Hin or Koh Samui'],
+  ['deal', (text) => readDeal(text) === 'rent' || readDeal(text) === 'sale', 'must be rent or sale'],
+  ['type', readType, 'must be condo, house, villa, townhouse, land or commercial'],
+];
 
 const sourceSchema = z
   .strictObject({
@@ -42,6 +51,12 @@ const sourceSchema = z
   .refine((source) => source.format !== 'sitemap' || isWebAddress(source.location), {
     path: ['location'],
     error: 'must be an http(s) address for a sitemap',
+  })
+  .superRefine(({ defaults }, context) => {
+    for (const [name, isValid, message] of DEFAULT_CHECKS) {
+      if (defaults[name] && !isValid(defaults[name]))
+        context.addIssue({ code: 'custom', path: ['defaults', name], message });
+    }
   });
 
 /** Plain data, so it can be sent to a thread. `location` is a URL or an absolute path. */

@@ -5,6 +5,11 @@ import { remembering } from '../values/text';
 import { matchColumns, missingColumn } from './columns';
 import { asCell, at, isObject, jsonValues, type JsonObject } from './json-values';
 
+// Taking a first page for the whole would remove every advert on the others.
+const NEXT_PAGE = /^(?:next(?:_?(?:page|cursor))?(?:_?url)?|has_?(?:more|next))$/i;
+const TOTAL = /^(?:total|count|total_?(?:count|items|results))$/i;
+const ONE_PAGE = 'It is one page of a longer list. Give an address that returns every advert';
+
 /** A list of adverts: the whole document, a member of it such as `{ "data": [...] }`, or one advert a line. */
 export const json = feedFormat((source, rows) => {
   const paths = FIELDS.flatMap((field) => {
@@ -14,6 +19,7 @@ export const json = feedFormat((source, rows) => {
   const positionsFor = remembering((names) => matchColumns(names.split('\n'), source));
   const seen = new Set<Field>();
   let row = 0;
+  let promised = 0;
   let isList = false;
 
   function advertIn(item: JsonObject): RawAdvert {
@@ -42,6 +48,8 @@ export const json = feedFormat((source, rows) => {
       return jsonValues(['$'], ({ value }) => add(value), { manyDocuments: true });
     }
     return jsonValues(['$.*', '$.*.*'], ({ value, key, depth }) => {
+      if (value && NEXT_PAGE.test(String(key))) throw new SourceError(ONE_PAGE);
+      if (typeof value === 'number' && TOTAL.test(String(key))) promised = value;
       if (depth === 1)
         isList ||= Array.isArray(value) && /^(?:data|items|listings|properties|results|rows)$/i.test(String(key));
       else if (typeof key === 'number' && isObject(value)) add(value);
@@ -57,6 +65,7 @@ export const json = feedFormat((source, rows) => {
     end() {
       parser?.end();
       if (row === 0 && !isList) throw new SourceError('It holds no list of adverts');
+      if (row < promised) throw new SourceError(ONE_PAGE);
       const missing = row > 0 && missingColumn(seen, source);
       if (missing) throw new SourceError(`No row has ${missing}. Name the right key under "columns"`);
     },

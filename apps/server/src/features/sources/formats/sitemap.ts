@@ -65,9 +65,13 @@ export const sitemap: Format = async (source, rows, { known, signal, onProgress 
   let firstFault = '';
 
   function advertsIn(url: string, { listings }: Visit): RawAdvert[] {
-    if (listings?.own) return [{ ...listings.own, ref: url, url }];
-    const listed = listings?.listed ?? [];
-    return listed.map((advert) => (listed.length === 1 && !advert.url ? { ...advert, url } : advert));
+    const found = listings?.own ? [{ ...listings.own, url }] : (listings?.listed ?? []);
+    return found.map((advert) => ({
+      ...advert,
+      url: advert.url || (found.length === 1 ? url : ''),
+      // An offer with no period is a sale.
+      deal: advert.deal || (source.defaults.deal ?? 'sale'),
+    }));
   }
 
   async function readPage(row: number, url: string, lastmod: string): Promise<void> {
@@ -82,7 +86,10 @@ export const sitemap: Format = async (source, rows, { known, signal, onProgress 
     const { verdict } = visit;
     const adverts = advertsIn(url, visit);
     if (verdict.kind === 'dead' || adverts.length > 0) readable++;
-    if (verdict.kind === 'dead') return rows.push({ kind: 'closed', row, ref: url, reason: visit.closed ?? 'removed' });
+    if (visit.closed && visit.closed !== 'removed')
+      return rows.push({ kind: 'closed', row, ref: url, reason: visit.closed });
+    // A dead page gives no row. Its advert is then missing, and the guard against mass removals applies.
+    if (verdict.kind === 'dead') return;
     if (adverts.length === 0) {
       const reason =
         verdict.kind === 'alive'

@@ -13,7 +13,10 @@ export interface District {
 const byName = new Map<string, Set<District>>();
 const bySubdistrictName = new Map<string, Set<District>>();
 
-const keyOf = (name: string): string => nameKey(name).replace(/^m[ue]+ang/, 'mueang');
+const keyOf = (name: string): string =>
+  nameKey(name)
+    .replace(/^m[ue]+ang/, 'mueang')
+    .replace(/^sri/, 'si');
 
 function file(index: Map<string, Set<District>>, district: District, ...names: string[]): void {
   for (const key of names.map(keyOf)) index.set(key, (index.get(key) ?? new Set<District>()).add(district));

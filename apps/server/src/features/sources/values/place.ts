@@ -69,7 +69,7 @@ const namedWithin = remembering((key): { areas: Area[]; district: District | und
     return own.length === 1 ? own : [];
   };
   // A province often has a sub-district of its own name, which the bare name does not mean.
-  const local = names.filter((name) => findCity(name)?.en !== city);
+  const local = names.filter((name) => ![city, PROVINCE_OF[city]].includes(findCity(name)?.en ?? ''));
   const [district] = [...local.map(districtsNamed), ...local.map(districtsWithSubdistrict)].flatMap(only);
   const areas = [...names, district?.th ?? ''].flatMap((name) => findArea(name, city) ?? []);
   return { areas, district };

@@ -21,6 +21,11 @@ export interface PriceSetting {
 
 const LOWEST: Record<Deal, number> = { sale: 50_000, rent: 500 };
 
+const CONTRADICTION: Record<Deal, string> = {
+  sale: 'is a rent, but the deal is a sale',
+  rent: 'is a sale price, but the deal is a rent',
+};
+
 const BAHT = /^(?:thb|฿|(?:thai )?baht|bath|บาท|บ\.?|764)$/;
 const FOREIGN =
   /[$€£¥₽₹₩元]|(?<![a-z])(?:usd|eur|gbp|aud|cad|chf|cny|rmb|hkd|jpy|myr|rub|sgd|inr|aed|sek|nok|dkk|nzd|krw|btc|usdt|(?:euro|dollar|pound|rouble|ruble)s?|yuan|yen)(?![a-z])|ดอลลาร์|ยูโร|หยวน|ปอนด์|เหรียญ|руб/;
@@ -52,14 +57,15 @@ export function isPeriodic(price: string, period: string): boolean {
   return (periodIn(folded(price)) ?? periodOfColumn(period)) !== undefined;
 }
 
+const LABELS: Record<Deal, RegExp> = { sale: /^(?:ขาย|sale|sell)/, rent: /^(?:ให้|ค่า)?(?:เช่า|rent)/ };
 const DEAL_LABELS = /(?=ขาย|(?<!ให้|ค่า)(?:ให้|ค่า)?เช่า|\bsale\b|\bsell|\brent)/;
 
 /** Leaves out what is said around the asking price: an old price, a conversion, the other deal, the contract. */
 function askingPart(text: string, deal: Deal): string {
   const offers = text.split(DEAL_LABELS).filter((part) => /\d/.test(part));
-  const label = deal === 'sale' ? /^(?:ขาย|sale|sell)/ : /^(?:ให้|ค่า)?(?:เช่า|rent)/;
+
   const ofDeal =
-    offers.every((offer) => offer.search(DEAL_LABELS) === 0) && offers.filter((offer) => label.test(offer));
+    offers.every((offer) => offer.search(DEAL_LABELS) === 0) && offers.filter((offer) => LABELS[deal].test(offer));
   return (ofDeal && ofDeal.length === 1 ? ofDeal[0]! : text)
     .replace(/^.*(?:เหลือ|\bnow\b|\breduced to\b)(?=.*\d)/, '')
     .replace(/(?<=\d.*)\([^()]*\d[^()]*\)/g, (aside) => (PER_AREA.test(aside) && !/\d\d/.test(aside) ? aside : ''))
@@ -82,6 +88,8 @@ function stated(cell: string, setting: PriceSetting): { baht: number; period: Re
   const asking = askingPart(withThaiAmountsInDigits(folded(cell)), setting.deal);
   if (FOREIGN.test(asking)) return 'is not in baht';
   if (/(?:\/|per |ต่อ) ?\d\d? ?(?:months|years|เดือน|ปี)/.test(asking)) return 'is not by the month or the year';
+  if (/(?<![\d.,])0\d[\d -]{7}/.test(asking)) return 'holds a telephone number';
+  if (LABELS[setting.deal === 'sale' ? 'rent' : 'sale'].test(asking)) return CONTRADICTION[setting.deal];
   if (/\d[.,]?x|x[.,]?\d/.test(asking)) return 'hides some of its digits';
   if (/^(?:฿|thb)? ?-(?:฿|thb)? ?\d/.test(asking)) return 'is negative';
 
@@ -106,7 +114,7 @@ export function readPrice(cell: string, setting: PriceSetting): Price | Unreadab
   }
   const price = stated(cell, setting);
   if (typeof price === 'string') return refuse(price);
-  if (setting.deal === 'sale' && price.period) return refuse('is a rent, but the deal is a sale');
+  if (setting.deal === 'sale' && price.period) return refuse(CONTRADICTION.sale);
 
   const period = setting.deal === 'sale' ? null : (price.period ?? periodOfColumn(setting.period));
   if (period === 'holiday') return refuse('is by the day or week: a holiday let');

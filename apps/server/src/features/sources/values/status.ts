@@ -36,7 +36,7 @@ export const readStatus = remembering((cell) => {
 });
 
 const NO_LETTERS = '[^a-zก-๙\\d]*';
-const alone = closedBy((words) => `^${NO_LETTERS}(?:(?:status|สถานะ) ?:? ?)?(?:${words})${NO_LETTERS}$`);
+const alone = closedBy((words) => `^${NO_LETTERS}(?:(?:status|price|สถานะ|ราคา) ?:? ?)?(?:${words})${NO_LETTERS}$`);
 const asTag = closedBy(
   (words) =>
     `^${NO_LETTERS}(?:${words})(?: ?[\\])*!:|]| -|$|(?<=แล้ว) )|(?:[[(*|]|- ) ?(?:${words})(?: ?[\\])*]| [|-] |${NO_LETTERS}$)`,

@@ -42,7 +42,9 @@ export interface Fetched {
 }
 
 export function isPublicAddress(address: string): boolean {
-  return ipaddr.process(address).range() === 'unicast';
+  const parsed = ipaddr.process(address);
+  // Only 2000::/3 of IPv6 is given out. The rest includes forms that wrap an IPv4 address.
+  return parsed.range() === 'unicast' && (parsed.kind() === 'ipv4' || parsed.match(ipaddr.parseCIDR('2000::/3')));
 }
 
 const privateAddress = (host: string): FetchError => new FetchError('forbidden', `${host} is a private address`);

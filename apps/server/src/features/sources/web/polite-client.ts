@@ -4,7 +4,7 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import robotsParser from 'robots-parser';
 import { LIMITS } from '../limits';
 import { sourceOrigin, type Source } from '../source';
-import { FetchError, guardedFetch, USER_AGENT, type Fetched, type FetchOptions } from './guarded-fetch';
+import { guardedFetch, USER_AGENT, type Fetched, type FetchOptions } from './guarded-fetch';
 
 export interface PoliteOptions {
   signal?: AbortSignal;
@@ -13,7 +13,14 @@ export interface PoliteOptions {
 }
 
 /** The site has asked not to be visited there, or not now. That says nothing about the page. */
-export class Unwelcome extends Error {}
+export class Unwelcome extends Error {
+  constructor(
+    message: string /** The address that robots.txt forbids. */,
+    readonly forbidden?: URL,
+  ) {
+    super(message);
+  }
+}
 
 type Robots = ReturnType<typeof robotsParser>;
 
@@ -25,7 +32,8 @@ interface Host {
   nextStart: number;
   /** On the clock of `now`. */
   closedUntil: number;
-  robots?: { rules: Promise<Robots>; expires: number; forbidden?: boolean };
+  /** Kept apart for the host's own source, which may reach it where another may not. */
+  robots: Partial<Record<'own' | 'other', { rules: Promise<Robots>; expires: number }>>;
 }
 
 const VISITS_AT_ONCE = 4;
@@ -49,7 +57,7 @@ export class PoliteClient {
   ): Promise<Result> {
     const beforeRequest = async (next: URL): Promise<void> => {
       const robots = await this.robotsOf(next.origin, source);
-      if (robots.isDisallowed(next.href, USER_AGENT)) throw new Unwelcome('robots.txt forbids it');
+      if (robots.isDisallowed(next.href, USER_AGENT)) throw new Unwelcome('robots.txt forbids it', next);
       await this.takeTurn(next.origin, source, robots.getCrawlDelay(USER_AGENT));
     };
     return this.hostAt(URL.parse(url)?.origin ?? '').visits(async () => {
@@ -69,7 +77,7 @@ export class PoliteClient {
   private hostAt(origin: string): Host {
     let host = this.hosts.get(origin);
     if (!host) {
-      host = { visits: pLimit(VISITS_AT_ONCE), turns: pLimit(1), nextStart: 0, closedUntil: 0 };
+      host = { visits: pLimit(VISITS_AT_ONCE), turns: pLimit(1), nextStart: 0, closedUntil: 0, robots: {} };
       this.hosts.set(origin, host);
     }
     return host;
@@ -109,18 +117,13 @@ export class PoliteClient {
   }
 
   private robotsOf(origin: string, source: Source): Promise<Robots> {
-    const host = this.hostAt(origin);
-    // What one source may not reach must not be remembered against a source that may.
-    const mayReachNow = origin === sourceOrigin(source) && host.robots?.forbidden;
-    if (!host.robots || this.now() >= host.robots.expires || mayReachNow) {
-      const robots: Host['robots'] = { rules: this.fetchRobots(origin, source), expires: this.now() + DAY_MS / 2 };
-      robots.rules.catch((error: unknown) => {
-        robots.expires = this.now() + ROBOTS_RETRY_MS;
-        robots.forbidden = error instanceof FetchError && error.kind === 'forbidden';
-      });
-      host.robots = robots;
-    }
-    return host.robots.rules;
+    const { robots } = this.hostAt(origin);
+    const asker = origin === sourceOrigin(source) ? 'own' : 'other';
+    if (robots[asker] && this.now() < robots[asker].expires) return robots[asker].rules;
+    const fetched = { rules: this.fetchRobots(origin, source), expires: this.now() + DAY_MS / 2 };
+    fetched.rules.catch(() => (fetched.expires = this.now() + ROBOTS_RETRY_MS));
+    robots[asker] = fetched;
+    return fetched.rules;
   }
 
   /** As RFC 9309 has it: a 4xx allows everything, and a 5xx or no answer allows nothing. */

@@ -13,27 +13,29 @@ function segmentsOf({ pathname }: URL): string[] {
   return segments.filter((segment, at) => !(at === 0 && LANGUAGE.test(segment)) && !INDEX_PAGE.test(segment));
 }
 
-/** What most likely identifies the advert in its address: its longest number, else its last part. */
+const ID_PARAMETER = /^(?:p|code|\w*id)$/i;
+
+/** What most likely identifies the advert in its address: a script's id, else the longest number, else the last part. */
 function identityOf(url: URL, segments: string[]): string | undefined {
-  const numbers = [...segments, ...url.searchParams.values()].join('/').match(/\d{3,}/g);
-  return numbers?.sort((a, b) => b.length - a.length)[0] ?? segments.at(-1);
+  const last = segments.at(-1);
+  const id = [...url.searchParams].find(([name]) => ID_PARAMETER.test(name))?.[1];
+  if (id && (!last || /\.(?:php|aspx?|jsp)$|^(?:view|details?|listing|property)$/.test(last))) return id.toLowerCase();
+  const numbers = segments.join('/').match(/\d{3,}/g);
+  return numbers?.sort((a, b) => b.length - a.length)[0] ?? last;
+}
+
+function holds(segment: string, identity: string): boolean {
+  if (/^\d+$/.test(identity)) return segment.split(/\D/).includes(identity);
+  return `-${segment}-`.replace(/[_.]/g, '-').includes(`-${identity}-`.replace(/[_.]/g, '-'));
 }
 
 /** Where a redirect from an advert's address led. `other` needs the page itself to tell. */
 export function redirectTarget(from: URL, to: URL): 'own' | 'home_or_search' | 'wall' | 'other' {
   const [before, after] = [segmentsOf(from), segmentsOf(to)];
   const identity = identityOf(from, before);
-  const keepsQuery = [...from.searchParams].every(
-    ([name, value]) => name.startsWith('utm_') || to.searchParams.get(name) === value,
-  );
-  if (before.join('/') === after.join('/') && keepsQuery) return 'own';
-  if (after.some((segment) => WALL.test(segment))) return 'wall';
-  if (
-    identity &&
-    (after.some((segment) => segment.includes(identity)) ||
-      [to.searchParams.get('id'), to.searchParams.get('p')].includes(identity))
-  )
-    return 'own';
+  if (after.some((segment) => WALL.test(segment) && !before.includes(segment))) return 'wall';
+  const ids = [...to.searchParams].filter(([name]) => ID_PARAMETER.test(name)).map(([, value]) => value.toLowerCase());
+  if (!identity || [...after, ...ids].some((part) => holds(part, identity))) return 'own';
 
   const isAbove = after.every((segment, at) => segment === before[at]);
   const isSearch =

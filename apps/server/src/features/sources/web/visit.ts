@@ -9,6 +9,7 @@ import { cellText, oneLine, quoted } from '../values/text';
 import { goneNotice } from './gone-notice';
 import { FetchError, type Fetched } from './guarded-fetch';
 import { listingsIn, type PageListings } from './json-ld';
+import type { PageNode } from './page-lines';
 import { Unwelcome, type PoliteClient } from './polite-client';
 import { redirectTarget } from './redirects';
 
@@ -22,6 +23,8 @@ export interface Visit {
 const told = (kind: 'dead' | 'unreachable' | 'unknown', evidence: string): Visit => ({
   verdict: { kind, evidence: oneLine(cellText(evidence), 200) },
 });
+
+const SENT_AWAY = told('dead', 'redirects to the home or search page');
 
 const CHALLENGE =
   /just a moment|attention required|access denied|captcha|are you (?:a )?(?:human|robot)|verify(?:ing)? (?:that )?you are|checking your browser|security check|pardon our interruption|under maintenance|ยืนยันว่าคุณ|ปิดปรับปรุง/i;
@@ -46,7 +49,12 @@ function parsePage(bytes: Buffer, headers: Headers): CheerioAPI {
   });
 }
 
+function isTooDeep(node: PageNode, levels: number): boolean {
+  return 'children' in node && (levels === 0 || node.children.some((child) => isTooDeep(child, levels - 1)));
+}
+
 function judgePage($: CheerioAPI, url: string, movedTo: string | null, mayBeSearch: boolean): Visit {
+  if (isTooDeep($.root()[0]!, LIMITS.pageNesting)) return told('unknown', 'the page is nested too deeply to read');
   const listings = listingsIn($, url);
   const title = oneLine($('title').first().text(), 200);
   const heading = oneLine($('h1').first().text(), 200);
@@ -56,7 +64,7 @@ function judgePage($: CheerioAPI, url: string, movedTo: string | null, mayBeSear
     !listings.own &&
     (listings.listed.length > 1 || [title, heading].some((text) => RESULTS_TITLE.test(text)))
   ) {
-    return told('dead', 'redirects to a search page');
+    return SENT_AWAY;
   }
   const status = listings.own?.status ?? '';
   const reason = readStatus(status);
@@ -74,7 +82,7 @@ async function judge(url: string, response: Fetched): Promise<Visit> {
   if (status === 404 || status === 410) return told('dead', `HTTP ${status}`);
   if (status >= 500) return told('unreachable', `HTTP ${status}`);
   if (status !== 200 && status !== 203) return told('unknown', `HTTP ${status}`);
-  if (target === 'home_or_search') return told('dead', 'redirects to the home or search page');
+  if (target === 'home_or_search') return SENT_AWAY;
 
   const bytes = await response.bytes();
   if (bytes.length === 0) return told('unknown', 'an empty page');
@@ -89,9 +97,11 @@ export async function visitAdvert(client: PoliteClient, url: string, source: Sou
   } catch (error) {
     if (error instanceof FetchError)
       return told(error.kind === 'unreachable' ? 'unreachable' : 'unknown', error.message);
-    if (error instanceof Unwelcome) return told('unknown', error.message);
-    // The stack overflows on a page nested thousands deep.
-    if (error instanceof RangeError) return told('unknown', 'the page is nested too deeply to read');
+    if (error instanceof Unwelcome) {
+      // Sites often close their search pages to robots. Being sent there is evidence enough.
+      const sentAway = error.forbidden && redirectTarget(new URL(url), error.forbidden) === 'home_or_search';
+      return sentAway ? SENT_AWAY : told('unknown', error.message);
+    }
     throw error;
   }
 }
