@@ -7,7 +7,7 @@ const heading = (page, name) => page.getByRole('heading', { name, exact: true })
 const list = (page) => page.getByTestId('browse-list').filter({ visible: true });
 const query = (page) => Object.fromEntries(new URL(page.url()).searchParams);
 
-/** Scrolls the list to its end, and returns the text of each card by its link. */
+/** Scrolls round the list until it has seen `total` cards, and returns the text of each. */
 async function readAllCards(page, total) {
   const seen = new Map();
   await expect
@@ -17,7 +17,11 @@ async function readAllCards(page, total) {
           all.map((card) => [card.querySelector('a').href, card.innerText]),
         );
         for (const [href, text] of shown) seen.set(href, text);
-        await list(page).evaluate((element) => element.scrollBy(0, 500));
+        await list(page).evaluate((element) => {
+          const before = element.scrollTop;
+          element.scrollBy(0, 500);
+          if (element.scrollTop === before) element.scrollTo(0, 0);
+        });
         return seen.size;
       },
       { interval: 100, timeout: 90_000 },
@@ -33,7 +37,7 @@ beforeAll(() =>
       priceThb: index < 80 ? 10_000 + index * 500 : 4_000_000 + index,
       bedrooms: index % 4,
       ...(index % 5 === 0 ? { city: 'Bangkok', areaName: 'Sathorn' } : { areaName: index % 2 ? 'Kata' : 'Patong' }),
-      photos: [1, 2, 3].map((photo) => `${site.server.url}/api/no-photo-${photo}`),
+      photos: [1, 2, 3].map((photo) => `${site.server.url}/api/missing-photo-${photo}`),
     })),
   ),
 );
@@ -125,7 +129,6 @@ test('the Retry row recovers the first page and a later one', async () => {
     .toBe(1);
   site.server.faults.clear();
   await button(page, 'Retry').dispatchEvent('click');
-  await list(page).evaluate((element) => element.scrollTo(0, 0));
   await readAllCards(page, 32);
 });
 

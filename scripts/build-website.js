@@ -20,7 +20,7 @@ function writeServiceWorker() {
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(api|sample[^/]*|\.well-known)\//],
+    navigateFallbackDenylist: [/^\/(api|sample|\.well-known)\//],
     skipWaiting: true,
     clientsClaim: true,
     inlineWorkboxRuntime: true,

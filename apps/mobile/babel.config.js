@@ -1,4 +1,10 @@
+const expo = (options) => ['babel-preset-expo', { jsxImportSource: 'nativewind', ...options }];
+
 module.exports = (api) => {
-  api.cache(true);
-  return { presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'] };
+  if (api.caller((caller) => caller?.platform) !== 'web') return { presets: [expo(), 'nativewind/babel'] };
+  // Both presets would add each worklet's source as a string, which only a phone's UI thread reads.
+  return {
+    presets: [expo({ worklets: false })],
+    plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true, substituteWebPlatformChecks: true }]],
+  };
 };

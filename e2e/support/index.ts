@@ -1,2 +1,3 @@
 export * from './page';
 export * from './website';
+export * from './weight';

@@ -25,3 +25,8 @@ textarea:focus-visible {
     filter: brightness(1.2);
   }
 }
+
+/* Lists move their cells as they recycle them, and the browser must not scroll to follow one. */
+* {
+  overflow-anchor: none;
+}

@@ -1,4 +1,4 @@
-import { cleanup, render } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { join } from 'node:path';
 import { setConnected } from './network';
 import { startServerProcess } from './server';
@@ -8,6 +8,7 @@ import { startServerProcess } from './server';
  * so a test file that needs a module of the app requires it inside a test, not at the top.
  */
 export function setUpApp(environment = {}) {
+  let running;
   const app = {
     server: undefined,
     /** Renders the real routes. A second launch finds only what the first one stored. */
@@ -16,13 +17,14 @@ export function setUpApp(environment = {}) {
       const { ExpoRoot } = require('expo-router');
       const { getMockContext } = require('expo-router/build/testing-library/mock-config');
       require('@/i18n').chooseLanguage(language);
-      return render(<ExpoRoot context={getMockContext(join(__dirname, '../../app'))} location={path} />);
+      running = render(<ExpoRoot context={getMockContext(join(__dirname, '../../app'))} location={path} />);
     },
     pathname: () => require('expo-router/build/global-state/router-store').store.getRouteInfo().pathname,
   };
 
   function quit() {
-    cleanup();
+    running?.unmount();
+    running = undefined;
     require('@/api/query-client').queryClient.clear();
   }
 
