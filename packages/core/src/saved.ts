@@ -3,6 +3,7 @@ import { listingCardSchema } from './listing';
 import { comparablePrice } from './money';
 
 export const MAX_SAVED_LISTINGS = 2000;
+export const DETAILS_PER_CALL = 20;
 
 export const savedItemSchema = z.object({
   listing: listingCardSchema,

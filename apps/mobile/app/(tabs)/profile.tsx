@@ -1,1 +1,1 @@
-export { UnknownPage as default } from '@/features/shell';
+export { ProfileScreen as default } from '@/features/profile';

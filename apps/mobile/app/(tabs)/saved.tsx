@@ -1,1 +1,1 @@
-export { UnknownPage as default } from '@/features/shell';
+export { SavedScreen as default } from '@/features/saved';

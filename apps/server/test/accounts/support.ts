@@ -2,11 +2,7 @@ import { createServer } from 'node:http';
 import { exportJWK, generateKeyPair, SignJWT } from 'jose';
 import { io } from 'socket.io-client';
 
-/** Signs in to a sample account as the app does, and returns the grant. */
-export async function signInAs(server, account = 'Nok', extra = {}) {
-  const { body } = await server.call('POST', '/auth/sample-token', { account });
-  return server.call('POST', '/auth/google', { ...body, ...extra });
-}
+export * from './sample-accounts';
 
 /** A connected socket that keeps every event as `[name, payload]`. Rejects with the server's reason. */
 export function listen(url, token) {

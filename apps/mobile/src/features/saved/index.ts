@@ -1,4 +1,5 @@
-import type { ListingCard } from '@haabaan/core/listing';
-
-export const Heart = (_: { listing: ListingCard }): null => null;
-export const SavedSync = (): null => null;
+export { Heart } from './heart';
+export { SavedScreen } from './saved-screen';
+export { SavedSync } from './saved-sync';
+export { useSaved } from './saved-state';
+export { FEWEST_COMPARED, MOST_COMPARED } from './compare-bar';

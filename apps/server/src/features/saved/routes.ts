@@ -1,9 +1,12 @@
-import { savedChangeSchema, savedListSchema, tapDetailsSchema } from '@haabaan/core/saved';
+import { commaList } from '@haabaan/core/filter-query';
+import { listingSchema } from '@haabaan/core/listing';
+import { DETAILS_PER_CALL, savedChangeSchema, savedListSchema, tapDetailsSchema } from '@haabaan/core/saved';
 import { z } from 'zod';
 import type { Api } from '../../http/api';
 import { allowEmptyBody } from '../../http/optional-body';
 import { MEMBERS_ONLY, requireMember } from '../../http/session';
 import type { Services } from '../../services';
+import { loadListing } from '../listing';
 import { readSavedList } from './saved-list';
 import { applyTap } from './taps';
 
@@ -15,6 +18,25 @@ export function savedRoutes(api: Api, services: Services): void {
       const { id } = await requireMember(services, request);
       reply.header('cache-control', 'no-store');
       return readSavedList(services, id);
+    },
+  );
+
+  api.get(
+    '/saved/details',
+    {
+      schema: {
+        ...MEMBERS_ONLY,
+        summary: 'Whole listings, to keep for offline. Unlike opening one, it starts no link check.',
+        querystring: z.object({ ids: commaList(z.array(z.guid()).max(DETAILS_PER_CALL)) }),
+        response: { 200: z.object({ items: z.array(listingSchema) }) },
+      },
+    },
+    async (request) => {
+      await requireMember(services, request);
+      const items = [];
+      // One at a time, so that taps get their turn at the store.
+      for (const id of request.query.ids) items.push(await loadListing(services.db, id));
+      return { items: items.filter((item) => item !== null) };
     },
   );
 

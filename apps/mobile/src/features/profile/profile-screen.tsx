@@ -1,0 +1,54 @@
+import { placeName } from '@haabaan/core/places';
+import { LANGUAGE_CHOICES } from '@haabaan/core/vocabulary';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useMember, whenSignedIn } from '@/auth';
+import { chooseLanguage, useLanguage, useLanguageChoice, useT } from '@/i18n';
+import { Icon, Row, RowGroup, Screen } from '@/ui';
+import { AccountRows } from './account-rows';
+import { IdentityCard } from './identity-card';
+
+function LanguageRows(): ReactElement {
+  const t = useT();
+  const chosen = useLanguageChoice();
+  return (
+    <View role="radiogroup" aria-label={t('profile.language')}>
+      <RowGroup title={t('profile.language')}>
+        {LANGUAGE_CHOICES.map((choice) => (
+          <Row
+            key={choice}
+            role="radio"
+            aria-checked={choice === chosen}
+            label={t(`profile.${choice}`)}
+            trailing={choice === chosen ? <Icon name="checkmark" tone="link" /> : null}
+            onPress={() => chooseLanguage(choice)}
+          />
+        ))}
+      </RowGroup>
+    </View>
+  );
+}
+
+export function ProfileScreen(): ReactElement {
+  const t = useT();
+  const language = useLanguage();
+  const member = useMember();
+  const areas = member?.favouriteAreas.map((name) => placeName(name, language)).join(', ');
+  return (
+    <Screen title={t('profile.title')} scroll>
+      <IdentityCard />
+      <LanguageRows />
+      <RowGroup title={t('profile.market')}>
+        <Row icon="pulse-outline" label={t('tabs.pulse')} detail={t('profile.pulseDetail')} href="/pulse" />
+        <Row
+          icon="star-outline"
+          label={t('profile.favourites')}
+          detail={areas || t('profile.noFavourites')}
+          onPress={() => whenSignedIn(() => router.push('/pulse/favourites'))}
+        />
+      </RowGroup>
+      {member && <AccountRows key={member.id} />}
+    </Screen>
+  );
+}
