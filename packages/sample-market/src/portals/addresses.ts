@@ -1,6 +1,8 @@
 import type { Portal } from './portals';
 
 export const SAMPLE_PATH = '/sample';
+/** Pages look here for Thai letters when the visitor's system has none. */
+export const THAI_FONT_PATH = `${SAMPLE_PATH}/thai-font`;
 
 /** The addresses of a portal that is served at `origin`. */
 export interface Addresses {

@@ -1,13 +1,14 @@
 import { withSeparators } from '@haabaan/core/money';
 import type { SampleAdvert } from '../market/market';
 import { facilityNote } from '../text/descriptions';
-import type { Addresses } from './addresses';
+import { THAI_FONT_PATH, type Addresses } from './addresses';
 import { escaped } from './markup';
 import type { Portal } from './portals';
 import { structuredData } from './schema-org';
 
 const STYLE = `
-body{margin:0;font:16px/1.6 system-ui,sans-serif;color:#1c1917;background:#fafaf9}
+@font-face{font-family:Thai;src:url(${THAI_FONT_PATH});unicode-range:U+E00-E7F;font-display:swap}
+body{margin:0;font:16px/1.6 system-ui,Thai,sans-serif;color:#1c1917;background:#fafaf9}
 header,aside,main{padding:12px max(16px,50% - 440px)}
 header{color:#fff;font-size:20px;font-weight:700}
 aside{background:#fef3c7;color:#713f12}aside p{margin:0}
@@ -20,7 +21,7 @@ ul{display:flex;flex-wrap:wrap;gap:8px;padding:0;list-style:none}li{padding:4px 
 function page(portal: Portal, title: string, content: string, head = ''): string {
   return `<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1">
-<title>${escaped(title)} | ${portal.name}</title><style>${STYLE}</style>${head}</head>
+<title>${escaped(title)} | ${portal.name}</title><link rel="icon" href="data:,"><style>${STYLE}</style>${head}</head>
 <body><header style="background:${portal.colour}">${portal.name}</header>
 <aside><p>Haabaan sample data. This portal and its homes are fictional.</p>
 <p lang="th">ข้อมูลตัวอย่างของ Haabaan เว็บไซต์นี้และประกาศทั้งหมดเป็นเรื่องสมมติ</p></aside>
