@@ -93,6 +93,7 @@ describe('csv', () => {
     ['no price column', 'ref,cost\n1,2\n', /no column "price".*ref, cost/],
     ['a row cut short', CSV.slice(0, -20), /cut short/],
     ['a gzip cut short', gzipSync(CSV).subarray(0, -12), /cut short/],
+    ['a gzip of next to nothing', gzipSync(CSV + `${' '.repeat(200_000)}\n`.repeat(200)), /expands/],
     ['an endless row', `${CSV}${'x'.repeat(400_000)}`, /longer than/],
     ['a web page', '<!DOCTYPE html><title>Just a moment</title>', /web page/],
   ])('fails on %s', (_, content, message) => expectFailure(readText('csv', content), message));

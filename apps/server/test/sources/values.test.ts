@@ -147,6 +147,7 @@ describe('sizes and rooms', () => {
     ['45', 45],
     ['45.5 ตร.ม.', 45.5],
     ['45,5', 45.5],
+    ['1 250,75', 1250.75],
     ['45 m²', 45],
     ['45m2', 45],
     ['๔๕ ตรม', 45],
@@ -344,6 +345,10 @@ describe('dates, links and text', () => {
     );
   });
 
+  it('names the setting when a date has its month first', () => {
+    expect(row({ posted_at: '03/25/2026' }).reason).toMatch(/"monthFirst": true/);
+  });
+
   it('keeps only http(s) links', () => {
     const photos =
       'https://a.example/w_1,h_2/1.jpg, https://a.example/2.jpg|file:///x.jpg|data:image/png;base64,AA|https://a.example/2.jpg';
@@ -355,6 +360,7 @@ describe('dates, links and text', () => {
 
   it('knows an advert with no ref by its URL without the fragment', () => {
     expect(row({ ref: '', url: 'https://a.example/ad/7#contact' }).ref).toBe('https://a.example/ad/7');
+    expect(row({ ref: '12.0' }).ref).toBe('12');
     expect(row({ ref: '' })).toMatchObject({ kind: 'refused', ref: null });
     expect(row({ ref: '1.23457E+15' }).reason).toMatch(/spreadsheet/);
   });

@@ -56,6 +56,16 @@ function titlesOf({ title, title_th, title_en }: Cells): Pick<AdvertFacts, 'titl
   return { titleTh: oneLine(th, LIMITS.titleCharacters) || null, titleEn: oneLine(en, LIMITS.titleCharacters) || null };
 }
 
+function datesOf(cells: Cells, monthFirst: boolean): Pick<AdvertFacts, 'postedAt' | 'expiresAt'> | Unreadable {
+  const postedAt = readDate(cells.posted_at, { monthFirst });
+  const expiresAt = readDate(cells.expires_at, { monthFirst, deadline: true });
+  // A date that works only the other way round shows that the source's other dates are being misread.
+  const unread = [postedAt ? '' : cells.posted_at, expiresAt ? '' : cells.expires_at];
+  const reversed = unread.find((cell) => readDate(cell, { monthFirst: !monthFirst }));
+  if (!reversed) return { postedAt, expiresAt };
+  return new Unreadable(`The date ${quoted(reversed)} needs "monthFirst": ${!monthFirst} in the sources file`);
+}
+
 /** Reads the adverts of one source. Call `loadDistricts` first. */
 export class AdvertReader {
   private readonly origin: string | null;
@@ -67,8 +77,12 @@ export class AdvertReader {
   }
 
   refOf(raw: RawAdvert): string | null {
-    const ref = cellText(raw.ref) || withoutFragment(readLink(cellText(raw.url), this.origin) ?? '');
-    return ref && Buffer.byteLength(ref) <= LIMITS.linkBytes ? ref : null;
+    // Some exporters write the number 12 as 12.0.
+    const ref =
+      cellText(raw.ref).replace(/^(\d+)\.0$/, '$1') || withoutFragment(readLink(cellText(raw.url), this.origin) ?? '');
+    // A copy, because a slice would keep its whole piece of the feed in memory for as long as the ref is held.
+    const bytes = Buffer.from(ref);
+    return ref && bytes.length <= LIMITS.linkBytes ? bytes.toString() : null;
   }
 
   read(row: number, fingerprint: string, raw: RawAdvert): SourceRow {
@@ -111,7 +125,9 @@ export class AdvertReader {
     });
     if (price instanceof Unreadable) return price;
 
-    const { monthFirst } = this.source;
+    const dates = datesOf(cells, this.source.monthFirst);
+    if (dates instanceof Unreadable) return dates;
+
     return {
       ref,
       url: readLink(cells.url, this.origin),
@@ -126,8 +142,7 @@ export class AdvertReader {
       facilities: readFacilities(`${cells.type}|${cells.facilities}`),
       ...place,
       photos: readPhotos(cells.photos, this.origin),
-      postedAt: readDate(cells.posted_at, { monthFirst }),
-      expiresAt: readDate(cells.expires_at, { monthFirst, deadline: true }),
+      ...dates,
     };
   }
 }

@@ -1,6 +1,7 @@
 import { pipeline, Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { SourceError } from './contract';
+import { LIMITS } from './limits';
 
 export type Bytes = AsyncIterable<Uint8Array>;
 
@@ -14,9 +15,17 @@ export async function* capped(bytes: Bytes, maxBytes: number, tooLarge: () => Er
 }
 
 /** Fails on a stream that stops early, which `fetch` would let pass as a whole one. */
-export function gunzipped(bytes: Bytes): Bytes {
-  // A fault on either side destroys the returned stream, so its reader gets the error.
-  return pipeline(Readable.from(bytes), createGunzip({ chunkSize: 64 * 1024 }), () => {});
+export async function* gunzipped(bytes: Bytes): Bytes {
+  const gunzip = createGunzip({ chunkSize: 64 * 1024 });
+  let total = 0;
+  // A fault on either side destroys `gunzip`, so this loop gets the error.
+  for await (const chunk of pipeline(Readable.from(bytes), gunzip, () => {}) as Bytes) {
+    total += chunk.length;
+    if (total > LIMITS.gzipFreeBytes && total > gunzip.bytesWritten * LIMITS.gzipRatio) {
+      throw new SourceError(`Its gzip expands more than ${LIMITS.gzipRatio} times`);
+    }
+    yield chunk;
+  }
 }
 
 const GZIP_FIRST_BYTE = 0x1f;

@@ -4,6 +4,9 @@ const MB = 1024 * 1024;
 export const LIMITS = {
   /** After any gzip is undone. */
   feedBytes: 2048 * MB,
+  /** Past `gzipFreeBytes`, a gzip may expand this many times. Real feeds expand 5 to 50 times. */
+  gzipRatio: 500,
+  gzipFreeBytes: 32 * MB,
   feedMinutes: 30,
   rows: 2_000_000,
   rowCharacters: 256 * 1024,

@@ -10,7 +10,7 @@ import { sourceOrigin, type Source } from './source';
 const READING_RULES = 1;
 const BATCH_ROWS = 1000;
 
-export const digest = (text: string): string => hash('sha1', text, 'base64url').slice(0, 16);
+export const digest = (text: string): string => hash('sha1', text, 'base64url').slice(0, 12);
 
 /** Collects what a format finds, skips rows that have not changed, and hands the rest on in batches. */
 export class Rows {

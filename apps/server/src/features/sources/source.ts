@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { OperatorError } from '../../operator-error';
 import { FIELDS, type Field } from './fields';
 import { readDeal, readType } from './values/kinds';
+import { oneLine } from './values/text';
 
 const FORMAT_NAMES = ['csv', 'json', 'trovit', 'propertyhub', 'sitemap'] as const;
 
@@ -91,7 +92,9 @@ export async function loadSources(file: string): Promise<Source[]> {
   try {
     entries = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file)));
   } catch (error) {
-    throw new OperatorError(`The sources file ${file} cannot be read as JSON in UTF-8: ${(error as Error).message}`);
+    throw new OperatorError(
+      `The sources file ${file} cannot be read as JSON in UTF-8: ${oneLine((error as Error).message, 200)}`,
+    );
   }
   return parseSources(entries, dirname(file));
 }

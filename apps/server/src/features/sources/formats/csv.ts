@@ -94,6 +94,7 @@ class CsvParser implements TextParser {
       if (text.length > LIMITS.rowCharacters || (unterminated && !atEnd)) {
         throw new SourceError(`Row ${row} is longer than ${LIMITS.rowCharacters} characters`);
       }
+      if (row > LIMITS.rows) throw new SourceError(`It has more than ${LIMITS.rows} rows, blank ones included`);
       if (!this.header) this.tryHeader(text);
       else if (/^[\s,;|"]*$/.test(text) || text === this.header.text) continue;
       else if (unterminated && this.isCutShort(text)) throw new SourceError(`It is cut short in row ${row}`);

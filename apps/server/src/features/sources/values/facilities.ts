@@ -31,7 +31,7 @@ const facilitiesOfItem = remembering((item) => {
 const MOST_ITEMS = 200;
 
 /** The facilities that a list offers. "No pets" and "Unfurnished" offer none. */
-export function readFacilities(cell: string): Facility[] {
+export const readFacilities = remembering((cell) => {
   const offered = new Set(cell.split(/[|,;\n•]/, MOST_ITEMS).flatMap(facilitiesOfItem));
   return FACILITIES.filter((facility) => offered.has(facility));
-}
+});

@@ -1,5 +1,5 @@
 /** A number with any grouping or decimal mark, as a piece of a larger pattern. */
-export const NUMBER = String.raw`(?:\d{1,3}(?:[ '’]\d{3})+(?![\d,]\d\d)(?:[.,]\d\d?)?|\d+(?:[.,]\d+)*(?:e\+?\d\d?)?)`;
+export const NUMBER = String.raw`(?:\d{1,3}(?:[ '’]\d{3})+(?!\d|,\d{3})(?:[.,]\d+)?|\d+(?:[.,]\d+)*(?:e\+?\d\d?)?)`;
 
 /** Reads "25,000.50", "25 000", "1.790.000" and "45,5". Marks that fit no convention give NaN. */
 export function readNumber(token: string): number {

@@ -1,15 +1,17 @@
 import { load } from 'cheerio/slim';
 import { LIMITS } from '../limits';
 
-// eslint-disable-next-line no-control-regex -- these are what PostgreSQL cannot store or a terminal would obey
-const NOT_TEXT = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff\ud800-\udfff]/gu;
+// What PostgreSQL cannot store, a terminal would obey, or would turn the text around it. Most cells are spared the slow test.
+const NOT_TEXT = /(?![\t\n\r])\p{Cc}|[\p{Cs}\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/gu;
+const MAYBE_NOT_TEXT = /[^ -~ก-๛]/;
 const NO_VALUE = /^(?:[-–—?]+|#?n\/a|n\.?a\.?|nan|null|nil|none|undefined|unknown|\\n|#\w+!|ไม่มี|ไม่ระบุ|ไม่ทราบ)$/i;
 const SPREADSHEET_TEXT = /^(?:="(.*)"|'([\d.,]+))$/;
 
 /** A cell's text, or '' for any of the ways in which exports say that there is none. */
 export function cellText(cell: string | undefined): string {
   if (!cell) return '';
-  const text = cell.replace(NOT_TEXT, '').trim().replace(SPREADSHEET_TEXT, '$1$2');
+  const text = (MAYBE_NOT_TEXT.test(cell) ? cell.replace(NOT_TEXT, '') : cell).trim();
+  if (text[0] === '=' || text[0] === "'") return text.replace(SPREADSHEET_TEXT, '$1$2');
   return NO_VALUE.test(text) ? '' : text;
 }
 
