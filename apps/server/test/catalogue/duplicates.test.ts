@@ -139,7 +139,7 @@ describe('a tower', () => {
 });
 
 describe('a repost', () => {
-  const PHOTO = 'https://photos.example/1.jpg';
+  const PHOTO = '/1.jpg';
   const again = (fields = {}, metres = 0) => home('207', { title_en: 'Condo 101', ...fields }, metres);
   const first = () => portals([home('101', { photos: [PHOTO] }), home('other', {}, 500)]);
 
@@ -154,7 +154,7 @@ describe('a repost', () => {
 
   test.each([
     ['the same title after 30 days', true, 30, {}, 0],
-    ['a shared photo', true, 1, { title_en: 'Bright flat', photos: ['https://photos.example/2.jpg', PHOTO] }, 0],
+    ['a shared photo', true, 1, { title_en: 'Bright flat', photos: ['/2.jpg', PHOTO] }, 0],
     ['31 days', false, 31, {}, 0],
     ['another title and photo', false, 1, { title_en: 'Bright flat' }, 0],
     ['another floor area', false, 1, { area_m2: 61 }, 0],

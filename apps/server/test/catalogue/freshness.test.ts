@@ -71,8 +71,10 @@ describe('a healthy read', () => {
   });
 
   test('history records prices and details, each row lasting until the next, and not a new order of photos', async () => {
-    const photos = ['https://photos.example/1.jpg', 'https://photos.example/2.jpg'];
-    const portal = await portalWith([home('a', { photos })]);
+    const portal = await world.portal('A');
+    const photos = [`${portal.origin}/1.jpg`, `${portal.origin}/2.jpg`];
+    portal.rows = [home('a', { photos })];
+    await run();
     const { id, photos: shown } = await listing(portal, 'a');
     portal.rows = [home('a', { photos: photos.toReversed() })];
     await run();

@@ -64,6 +64,29 @@ describe('in one process', () => {
   });
 });
 
+test('a large feed, which a thread reads, agrees with a small one', async () => {
+  const server = await startTestServer();
+  onTestFinished(() => server.close());
+  const ingest = async (rows) => {
+    const sources = await loadSources(await writeSources(server.dir, [rows]));
+    return (await ingestSources(server.services, { sources }, () => {})).sources[0];
+  };
+  const rows = Array.from({ length: 700 }, (_, index) => ({ ...feedRow(index), description: 'ห้องสวย '.repeat(200) }));
+  const conflicting = rows.slice(0, 20).map((row) => ({ ...row, price: row.price + 1000 }));
+
+  expect(await ingest([...rows, ...conflicting])).toMatchObject({ outcome: 'good', added: 700, refused: 20 });
+  expect(await ingest([...conflicting, ...rows.slice(0, 400)])).toMatchObject({
+    changed: 0,
+    unchanged: 400,
+    removed: { removed: 300 },
+  });
+  expect(await ingest(rows.map(({ price, ...row }) => ({ ...row, mystery: price })))).toMatchObject({
+    outcome: 'failed',
+    error: expect.stringMatching(/price/),
+  });
+  expect(await inconsistentListings(server.services.pool)).toEqual([]);
+});
+
 test('kill -9 at random points of a run ends in the same catalogue as an unbroken run', async () => {
   /** Runs `ingest`, killing it some time after it begins to store. Returns how long it stored for. */
   async function ingest({ env }, day, killAfterMs = null) {

@@ -14,9 +14,14 @@ export const METRE = 1 / 111_195;
 export async function startPortal(name, options = {}) {
   const answer = (response, { status = 200, headers = {}, body = '' }) =>
     response.writeHead(status, { 'content-type': 'text/html', ...headers }).end(body);
+  const withAddresses = (row) => ({
+    url: `${portal.origin}/homes/${row.ref}`,
+    ...row,
+    photos: row.photos?.map((path) => new URL(path, portal.origin).href),
+  });
   const server = createServer(async (request, response) => {
     if (request.url === '/feed') {
-      const body = JSON.stringify(portal.rows.map((row) => ({ url: `${portal.origin}/homes/${row.ref}`, ...row })));
+      const body = JSON.stringify(portal.rows.map(withAddresses));
       const etag = `"${createHash('sha1').update(body).digest('hex')}"`;
       const unchanged = request.headers['if-none-match'] === etag;
       portal.notModified += Number(unchanged && !portal.feed);

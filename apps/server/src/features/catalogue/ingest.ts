@@ -8,16 +8,20 @@ import type { Source } from '../sources';
 import { allEnded } from './all-ended';
 import { storeArrivals } from './arrivals';
 import { checkDueLinks } from './links/daily';
-import { readFeed, type Feed, type Reading } from './read';
+import { readFeed, type Feed, type Reading } from './reading/read';
 import { countHeld, forgetValidators, lastRunAt, recordReads, registerSources } from './records';
 import { goLive, type Run } from './revise';
 import { compareText } from './rules/listing';
-import { Spool } from './spool';
+import { openSpoolFile } from './reading/spool';
 import { emptySummary, type RunSummary } from './summary';
 import { removeDue, storeUpdates } from './updates';
 
 const READS_AT_ONCE = 4;
 const ROWS_WORTH_ANALYSING = 10_000;
+
+// What the next queries filter on. The periodic analysis sees to the wide columns, which take far longer.
+const ANALYSE = sql`analyze adverts (id, source_id, listing_id, standing, inactive_at, expires_at),
+  listings (id, advert_id, revision, inactive_at), listing_history (listing_id, kind, at, until)`;
 
 export interface IngestOptions {
   asOf?: string;
@@ -67,7 +71,7 @@ async function readAll(run: Run, feeds: Feed[], dryRun: boolean, report: ReportP
  */
 async function storeAll(run: Run, feeds: Feed[], readings: Reading[], report: ReportProgress): Promise<void> {
   const { db } = run.services;
-  const total = readings.reduce((sum, { feed }) => sum + feed.arrivals.size + feed.changes.size, 0);
+  const total = readings.reduce((sum, { feed }) => sum + feed.summary.added + feed.summary.changed, 0);
   let done = 0;
   const onStored = (rows: number): void => report({ step: 'Storing adverts', done: (done += rows), total });
 
@@ -77,8 +81,8 @@ async function storeAll(run: Run, feeds: Feed[], readings: Reading[], report: Re
   for (const reading of readings) await storeArrivals(run, reading, onStored);
   await recordReads(run, feeds, readings);
   await removeDue(run);
-  if (readings.some(({ feed }) => !feed.stored.importedAt && feed.arrivals.size >= ROWS_WORTH_ANALYSING))
-    await db.execute(sql`analyze adverts, listings, listing_history`);
+  if (readings.some(({ feed }) => !feed.stored.importedAt && feed.summary.added >= ROWS_WORTH_ANALYSING))
+    await db.execute(ANALYSE);
 }
 
 async function ingest(services: Services, input: Input, report: ReportProgress): Promise<RunSummary> {
@@ -95,14 +99,14 @@ async function ingest(services: Services, input: Input, report: ReportProgress):
   if (record) await registerSources(db, input.sources);
 
   const stored = await db.select().from(sources);
-  const feeds = input.sources.map((source): Feed => ({
+  const spools = await Promise.all(input.sources.map(() => openSpoolFile(settings.dataDir)));
+  const feeds = input.sources.map((source, index): Feed => ({
     source,
     // A dry run stores no source, and one that is not stored has no adverts.
     stored: stored.find(({ portal }) => portal === source.portal) ?? { id: -1, validator: null, importedAt: null },
     accepted: acceptRemovals.includes(source.portal),
     summary: emptySummary(source.portal, 'good'),
-    arrivals: new Spool(settings.dataDir),
-    changes: new Spool(settings.dataDir),
+    spool: spools[index]!,
   }));
   const summaries = new Map(stored.map(({ id, portal }) => [id, emptySummary(portal, 'dropped')]));
   for (const feed of feeds) summaries.set(feed.stored.id, feed.summary);
@@ -114,7 +118,7 @@ async function ingest(services: Services, input: Input, report: ReportProgress):
     const readings = await readAll(run, inOrder, dryRun, report);
     if (record) await storeAll(run, inOrder, readings, report);
   } finally {
-    await Promise.all(feeds.flatMap(({ arrivals, changes }) => [arrivals.close(), changes.close()]));
+    await Promise.all(spools.map((spool) => spool.close()));
   }
 
   if (record) {

@@ -1,25 +1,27 @@
 import { comparablePrice } from '@haabaan/core/money';
 import { sql } from 'drizzle-orm';
 import { eachGently } from '../../breathe';
-import type { Reading } from './read';
+import type { AdvertFacts } from '../sources';
+import type { Reading } from './reading/read';
+import type { Sketch } from './reading/sightings';
+import { readExtent, type Batch } from './reading/spool';
 import type { Run } from './revise';
 import { cellsNear, kindOf, marksOf, placeArrivals, REMEMBERED_FOR_MS } from './rules/duplicates';
 import type { Candidate, Home, Placement } from './rules/duplicates';
 import { file } from './rules/pairing';
-import { batchesOf, selectFrom, valueRows, type AdvertLine } from './sql';
+import { batchesOf, selectFrom, valueRows } from './sql';
 
 const CELLS_PER_QUERY = 2000;
 const NO_MARKS: readonly number[] = [];
 
-type Compared = Pick<AdvertLine, 'lat' | 'lng' | 'areaM2' | 'priceThb' | 'rentPeriod'>;
-type CandidateRow = Compared & {
+type CandidateRow = Pick<AdvertFacts, 'lat' | 'lng' | 'areaM2' | 'priceThb' | 'rentPeriod'> & {
   listingId: string;
   role: Candidate['role'];
   marked: Parameters<typeof marksOf>[0] | null;
 };
 
-function homeOf(key: string, { lat, lng, areaM2, priceThb, rentPeriod }: Compared, marks: readonly number[]): Home {
-  return { key, lat, lng, areaM2, price: comparablePrice(priceThb, rentPeriod), marks };
+export async function sketchesOf({ feed }: Reading, batch: Batch): Promise<Sketch[]> {
+  return JSON.parse((await readExtent(feed.spool, batch.sketches)).toString()) as Sketch[];
 }
 
 /** The stored adverts near some arrivals whose listings have room for an advert of that source. */
@@ -48,9 +50,9 @@ async function loadCandidates(
       where coalesce(a.inactive_at >= ${new Date(at.getTime() - REMEMBERED_FOR_MS)}, true)
         and (${own} or (a.standing not in ('sold', 'rented') and coalesce(a.inactive_reason not in ('sold', 'rented'), true)))
         and ${hadAdverts ? hasRoom : sql`true`}`);
-    await eachGently(rows, (row) => {
-      const home = homeOf(row.listingId, row, row.marked ? marksOf(row.marked) : NO_MARKS);
-      candidates.push(Object.assign(home, { role: row.role }));
+    await eachGently(rows, ({ listingId: key, role, lat, lng, areaM2, priceThb, rentPeriod, marked }) => {
+      const price = comparablePrice(priceThb, rentPeriod);
+      candidates.push({ key, lat, lng, areaM2, price, marks: marked ? marksOf(marked) : NO_MARKS, role });
     });
   }
   return candidates;
@@ -63,12 +65,10 @@ export async function findPlacements(run: Run, reading: Reading): Promise<Map<st
   if (rows.length === 0) return placed;
 
   const byKind = new Map<number, Home[]>();
-  for await (const lines of reading.feed.arrivals.batches()) {
-    await eachGently(lines, (text) => {
-      const line = JSON.parse(text) as AdvertLine;
-      if (line.cell !== null)
-        file(byKind, kindOf(line.cell), homeOf(line.ref, line, reading.hadAdverts ? marksOf(line) : NO_MARKS));
-    });
+  for (const batch of reading.arrivals) {
+    for (const [key, cell, lat, lng, areaM2, price, marks] of await sketchesOf(reading, batch))
+      if (cell !== null)
+        file(byKind, kindOf(cell), { key, lat, lng, areaM2, price, marks: marks.length > 0 ? marks : NO_MARKS });
   }
   for (const [kind, arrivals] of [...byKind].sort(([a], [b]) => a - b))
     await placeArrivals(arrivals, await loadCandidates(run, reading, kind, arrivals), placed);

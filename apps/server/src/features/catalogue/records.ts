@@ -3,7 +3,7 @@ import type { Database } from '../../db/database';
 import { nextRevision } from '../../db/revision';
 import { runs, sourceReads, sources } from '../../db/schema/catalogue';
 import { sourceOrigin, type Source } from '../sources';
-import type { Feed, Reading } from './read';
+import type { Feed, Reading } from './reading/read';
 import type { Run } from './revise';
 import { totalRefused } from './summary';
 

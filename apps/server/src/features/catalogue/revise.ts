@@ -18,6 +18,8 @@ export interface Run {
 }
 
 export interface Revision {
+  /** Work that touches no stored listing, and so need not wait its turn with other writers. */
+  prepare?: (tx: Transaction) => Promise<void>;
   /** Stores what was observed, and gives the listings that it bears on. */
   observe: (tx: Transaction, revision: number) => Promise<readonly string[]>;
   judge?: Judge;
@@ -102,9 +104,13 @@ async function store(
  * The one way in which stored listings change: in one transaction, an observation is stored and each listing that it
  * bears on is settled by the rules, with its history. Returns how many listings changed.
  */
-export async function revise({ services, at, summaries }: Run, { observe, judge, change }: Revision): Promise<number> {
+export async function revise(
+  { services, at, summaries }: Run,
+  { prepare, observe, judge, change }: Revision,
+): Promise<number> {
   services.stopping.throwIfAborted();
   return services.db.transaction(async (tx) => {
+    await prepare?.(tx);
     const revision = await nextRevision(tx);
     const ids = [...new Set(await observe(tx, revision))];
     if (ids.length === 0) return 0;

@@ -2,22 +2,12 @@ import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { adverts } from '../../db/schema/catalogue';
 import { epochMs } from '../cards';
-import type { AdvertFacts } from '../sources';
+import { BATCH_ROWS } from './reading/spool';
 import { MARKET_FACTS } from './rules/listing';
-
-/** Rows in one transaction: few enough that the embedded store's one connection is soon free again. */
-export const BATCH_ROWS = 500;
 
 export function* batchesOf<Item>(items: readonly Item[], size = BATCH_ROWS): Generator<Item[]> {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
-
-/** An advert as it waits, in JSON, to be stored. `listingId` is the listing that it would begin. */
-export type AdvertLine = Omit<AdvertFacts, 'postedAt' | 'expiresAt'> & {
-  listingId: string;
-  fingerprint: string;
-  cell: number | null;
-};
 
 type Field = keyof typeof adverts.$inferSelect;
 
@@ -47,11 +37,10 @@ export const typesOf = (fields: readonly Field[]): SQL => eachField(fields, (_, 
 export const selectFrom = (alias: string, fields: readonly Field[]): SQL =>
   eachField(fields, (column, name) => `${alias}.${column} as ${name}`);
 
-const LINE_TYPES = typesOf(['ref', 'url', 'listingId', ...ROW_FIELDS]);
+const ROW_TYPES = typesOf(['ref', 'url', 'listingId', ...ROW_FIELDS]);
 
-/** The table `r` of some `AdvertLine`s. */
-export const lineRows = (lines: readonly string[]): SQL =>
-  sql`json_to_recordset(${`[${lines.join()}]`}::json) as r(${LINE_TYPES})`;
+/** The table `r` of a spooled batch's rows. */
+export const spooledRows = (json: Buffer): SQL => sql`json_to_recordset(${json}::json) as r(${ROW_TYPES})`;
 
 /** The table `r` of some values, in a column of that name and type. The planner expects few, and so uses an index. */
 export const valueRows = (values: readonly (string | number)[], name: string, type: string): SQL =>

@@ -1,10 +1,11 @@
-import { sql, type SQL } from 'drizzle-orm';
-import type { Standing } from '../../db/schema/catalogue';
-import type { Reading } from './read';
+import { inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { adverts, sources, type Standing } from '../../db/schema/catalogue';
+import type { Reading } from './reading/read';
+import { readExtent } from './reading/spool';
 import { listingsFrom, revise, type Run } from './revise';
 import { mayReturn, reasonAfterRun, STALE_AFTER_MS } from './rules/freshness';
 import type { Judge } from './rules/listing';
-import { batchesOf, eachField, lineRows, ROW_FIELDS, valueRows } from './sql';
+import { batchesOf, eachField, spooledRows, ROW_FIELDS, valueRows } from './sql';
 
 const NEW_FACTS = eachField(ROW_FIELDS, (column, name) => `${column} = r.${name}`);
 
@@ -15,7 +16,7 @@ const advertOfRef = (sourceId: number): SQL =>
 /** Stores what a read says of the adverts that we already hold. Those that must go stay until `removeDue`. */
 export async function storeUpdates(
   run: Run,
-  { feed, standings }: Reading,
+  { feed, standings, changes }: Reading,
   onStored: (rows: number) => void,
 ): Promise<void> {
   const { id: sourceId } = feed.stored;
@@ -42,12 +43,12 @@ export async function storeUpdates(
     }
   }
 
-  for await (const lines of feed.changes.batches()) {
+  for (const { rows, size } of changes) {
     // A link that has moved keeps its new address until the source gives another, which then counts as unvisited.
     const statement = sql`
       with found as (
         select r.*, a.id, r.url is not distinct from coalesce(a.moved_from, a.url) as same_link
-        from ${lineRows(lines)} join adverts a on ${advertOfRef(sourceId)}
+        from ${spooledRows(await readExtent(feed.spool, rows))} join adverts a on ${advertOfRef(sourceId)}
       ), relinked as (
         delete from link_checks where advert_id = any(array(select id from found where not same_link))
       )
@@ -55,7 +56,7 @@ export async function storeUpdates(
         url = case when same_link then a.url else r.url end, moved_from = case when same_link then a.moved_from end
       from found r where a.id = r.id returning a.id, a.listing_id`;
     await relist(statement, 'facts');
-    onStored(lines.length);
+    onStored(size);
   }
 }
 
@@ -65,12 +66,18 @@ export async function storeUpdates(
  */
 export async function removeDue(run: Run): Promise<void> {
   const { services, at } = run;
+  const staleBefore = new Date(at.getTime() - STALE_AFTER_MS);
+  const silent = await services.db
+    .select({ id: sources.id })
+    .from(sources)
+    .where(or(isNull(sources.lastGoodReadAt), lt(sources.lastGoodReadAt, staleBefore)));
   const { rows } = await services.db.execute<{ listing_id: string }>(sql`
     select listing_id from adverts where inactive_at is null and standing <> 'listed'
     union select listing_id from adverts where inactive_at is null and expires_at <= ${at}
-    union select a.listing_id from sources s,
-      lateral (select listing_id from adverts where source_id = s.id and inactive_at is null offset 0) a
-      where coalesce(s.last_good_read_at, '-infinity') < ${new Date(at.getTime() - STALE_AFTER_MS)}`);
+    union select listing_id from adverts where inactive_at is null and ${inArray(
+      adverts.sourceId,
+      silent.map(({ id }) => id),
+    )}`);
   for (const batch of batchesOf(rows)) {
     await revise(run, {
       observe: async () => batch.map((row) => row.listing_id),

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import type { ReportProgress } from '../../../task';
 import { createLinkChecker, type LinkVerdict } from '../../sources';
 import { allEnded } from '../all-ended';
-import type { Feed } from '../read';
+import type { Feed } from '../reading/read';
 import type { Run } from '../revise';
 import { file } from '../rules/pairing';
 import { spendVisits, visitsLeft } from './budget';
