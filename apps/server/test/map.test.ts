@@ -2,6 +2,7 @@ import { isWithin, MAX_ZOOM, staysTogether, THAILAND_BOUNDS } from '@haabaan/cor
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { clusterPins } from '../src/features/map/clusters';
+import { pack } from '../src/features/map/packed-pins';
 import { startTestServer } from './support/server';
 
 let server;
@@ -66,7 +67,7 @@ test('every pin in view is in exactly one cluster, at any zoom', () => {
     fc.integer({ min: 0, max: MAX_ZOOM }),
     (pins, zoom) => {
       pins.sort((a, b) => a.price - b.price);
-      const { clusters } = clusterPins((visit) => pins.forEach(visit), {
+      const { clusters } = clusterPins(pack(pins), {
         ...around({ lat: 7.95, lng: 98.35 }, 0.25),
         zoom,
       });
@@ -92,4 +93,10 @@ test('bad input is refused with its name', async () => {
     expect([200, 400]).toContain((await get(path, given)).status);
   });
   await fc.assert(property, { seed: 11, numRuns: 100 });
+});
+
+test('a new listing shows in a search that the map has just answered', async () => {
+  expect((await get('/map', { deal: 'sale' })).body.total).toBe(1);
+  await server.seed([{ deal: 'sale', priceThb: 3_000_000 }]);
+  expect((await get('/map', { deal: 'sale' })).body.total).toBe(2);
 });

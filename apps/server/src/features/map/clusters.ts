@@ -7,6 +7,7 @@ import {
   type Viewport,
 } from '@haabaan/core/map';
 import type { Pin } from '../../services';
+import type { PackedPins } from './packed-pins';
 
 /** Enough for a 4K window. A viewport that would need more is clustered at a wider zoom. */
 const MAX_CELLS = 10_000;
@@ -46,13 +47,10 @@ class Group implements Bounds {
     if (other.cheapest.price < this.cheapest.price) this.cheapest = other.cheapest;
   }
 
-  bounds(): Bounds {
-    return { south: this.south, west: this.west, north: this.north, east: this.east };
-  }
-
   toCluster(): Cluster {
-    const { lat, lng, count, cheapest } = this;
-    return { lat, lng, count, listingId: cheapest.id, priceThb: Math.round(cheapest.price), bounds: this.bounds() };
+    const { lat, lng, count, cheapest, south, west, north, east } = this;
+    const bounds = { south, west, north, east };
+    return { lat, lng, count, listingId: cheapest.id, priceThb: Math.round(cheapest.price), bounds };
   }
 
   private reach(lat: number, lng: number): void {
@@ -104,23 +102,15 @@ function joinOverlapping(cells: (Group | undefined)[], { columns, cellWidth, cel
   return cells.filter((group) => group !== undefined);
 }
 
-/** Groups pins, which must come cheapest first, in one pass. */
-export function clusterPins(eachPin: (visit: (pin: Pin) => void) => void, viewport: Viewport): ClusteredMap {
+export function clusterPins({ pins, lats, lngs, bounds }: PackedPins, viewport: Viewport): ClusteredMap {
   const grid = gridOver(viewport);
   const { cellWidth, cellHeight, firstColumn, firstRow, columns, rows } = grid;
   const cells = new Array<Group | undefined>(columns * rows).fill(undefined);
-  let all: Group | undefined;
-  eachPin((pin) => {
-    const { lat, lng } = pin;
-    (all ??= new Group(pin)).add(lat, lng);
-    const column = Math.floor(lng / cellWidth) - firstColumn;
-    const row = Math.floor(lat / cellHeight) - firstRow;
-    if (column < 0 || column >= columns || row < 0 || row >= rows) return;
-    (cells[row * columns + column] ??= new Group(pin)).add(lat, lng);
-  });
-  return {
-    clusters: joinOverlapping(cells, grid).map((group) => group.toCluster()),
-    total: all?.count ?? 0,
-    bounds: all?.bounds() ?? null,
-  };
+  for (let at = 0; at < lats.length; at++) {
+    const column = Math.floor(lngs[at]! / cellWidth) - firstColumn;
+    const row = Math.floor(lats[at]! / cellHeight) - firstRow;
+    if (column < 0 || column >= columns || row < 0 || row >= rows) continue;
+    (cells[row * columns + column] ??= new Group(pins[at]!)).add(lats[at]!, lngs[at]!);
+  }
+  return { clusters: joinOverlapping(cells, grid).map((group) => group.toCluster()), total: pins.length, bounds };
 }

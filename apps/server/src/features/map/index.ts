@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Feature } from '../../feature';
 import { clusterPins } from './clusters';
 import { CURSOR_PATTERN, listingsWithin } from './listings-within';
+import { pinsOf } from './packed-pins';
 
 const degrees = (most: number, fallback: number): z.ZodType<number> =>
   z.coerce.number().min(-most).max(most).default(fallback);
@@ -44,7 +45,7 @@ export const mapFeature: Feature = {
           response: { 200: clusteredMapSchema },
         },
       },
-      ({ query }) => clusterPins((visit) => services.search.eachPin(query, visit), query),
+      ({ query }) => clusterPins(pinsOf(services.search, query), query),
     );
     api.get(
       '/map/listings',

@@ -3,6 +3,7 @@ import { LISTINGS_PER_PAGE, type ListingPage } from '@haabaan/core/listing';
 import { isWithin, type Bounds } from '@haabaan/core/map';
 import type { Pin, Services } from '../../services';
 import { loadCards } from '../cards';
+import { pinsOf } from './packed-pins';
 
 /** The price and id of the last listing of the page before. */
 export const CURSOR_PATTERN = /^\d{1,13}(\.\d{1,20})?_[0-9a-f-]{36}$/;
@@ -18,8 +19,9 @@ export async function listingsWithin(
   const afterPrice = Number(priceText);
   const ahead: Pin[] = [];
   let total = 0;
-  search.eachPin(filters, (pin) => {
-    if (!isWithin(pin, bounds)) return;
+  const { pins, lats, lngs } = pinsOf(search, filters);
+  pins.forEach((pin, at) => {
+    if (!isWithin({ lat: lats[at]!, lng: lngs[at]! }, bounds)) return;
     total++;
     const isAhead = pin.price > afterPrice || (pin.price === afterPrice && pin.id > afterId);
     if (isAhead && ahead.length <= LISTINGS_PER_PAGE) ahead.push(pin);

@@ -1,6 +1,7 @@
 import type { ListingCard } from '@haabaan/core/listing';
 import { withSeparators } from '@haabaan/core/money';
 import { placeName } from '@haabaan/core/places';
+import { TYPE_NAMES } from '@haabaan/core/type-names';
 import { hasBedrooms, type Language } from '@haabaan/core/vocabulary';
 import { load } from 'cheerio';
 import { PREVIEW } from '../media';
@@ -8,14 +9,6 @@ import { PREVIEW } from '../media';
 const WORDS = {
   en: {
     locale: 'en_GB',
-    types: {
-      condo: 'Condo',
-      house: 'House',
-      villa: 'Villa',
-      townhouse: 'Townhouse',
-      land: 'Land',
-      commercial: 'Commercial space',
-    },
     deals: { rent: '{type} for rent', sale: '{type} for sale' },
     periods: { month: '/month', year: '/year' },
     baht: 'THB',
@@ -26,21 +19,13 @@ const WORDS = {
   },
   th: {
     locale: 'th_TH',
-    types: {
-      condo: 'คอนโด',
-      house: 'บ้าน',
-      villa: 'วิลล่า',
-      townhouse: 'ทาวน์เฮาส์',
-      land: 'ที่ดิน',
-      commercial: 'อาคารพาณิชย์',
-    },
     deals: { rent: 'ให้เช่า{type}', sale: 'ขาย{type}' },
     periods: { month: '/เดือน', year: '/ปี' },
     baht: 'บาท',
     studio: 'สตูดิโอ',
     beds: 'ห้องนอน',
     squareMetres: 'ตร.ม.',
-    gone: 'ไม่มีประกาศนี้แล้ว',
+    gone: 'ประกาศนี้ไม่มีแล้ว',
   },
 } satisfies Record<Language, unknown>;
 
@@ -50,7 +35,7 @@ const dotted = (parts: unknown[]): string => parts.filter(Boolean).join(' · ');
 function describe(home: ListingCard, language: Language): { title: string; description: string } {
   const words = WORDS[language];
   const thai = language === 'th';
-  const kind = words.deals[home.deal].replace('{type}', words.types[home.type]);
+  const kind = words.deals[home.deal].replace('{type}', TYPE_NAMES[language][home.type]);
   const ownTitle = thai ? home.titleTh || home.titleEn : home.titleEn || home.titleTh;
   const price = `${withSeparators(home.priceThb)} ${words.baht}${home.rentPeriod ? words.periods[home.rentPeriod] : ''}`;
   const bedrooms = hasBedrooms(home.type) ? home.bedrooms : null;

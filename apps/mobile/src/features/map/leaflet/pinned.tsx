@@ -38,7 +38,7 @@ export function Pinned({ map, lat, lng, action, selected, shift = 0, children }:
         aria-label={action.label}
         aria-expanded={selected || undefined}
         style={{ ...style, padding: 0, border: 0, borderRadius: 22, background: 'none', cursor: 'pointer' }}
-        onFocus={() => map.panInside([lat, lng], { padding: [16, 16] })}
+        tabIndex={map.getBounds().contains([lat, lng]) ? 0 : -1}
         // A click from the keyboard has no position, and Leaflet would drop it after a drag.
         onClickCapture={(event) => {
           if (event.detail > 0) return;
