@@ -248,6 +248,8 @@ CREATE INDEX "users_push_token_index" ON "users" USING btree ("push_token");--> 
 CREATE INDEX "chat_messages_thread_id_position_index" ON "chat_messages" USING btree ("thread_id","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "chat_messages_thread_id_send_id_role_index" ON "chat_messages" USING btree ("thread_id","send_id","role");--> statement-breakpoint
 CREATE INDEX "chat_threads_user_id_updated_at_index" ON "chat_threads" USING btree ("user_id","updated_at");--> statement-breakpoint
+CREATE INDEX "device_quotas_day_index" ON "device_quotas" USING btree ("day");--> statement-breakpoint
+CREATE INDEX "member_quotas_day_index" ON "member_quotas" USING btree ("day");--> statement-breakpoint
 CREATE UNIQUE INDEX "adverts_source_id_ref_index" ON "adverts" USING btree ("source_id","ref");--> statement-breakpoint
 CREATE INDEX "adverts_listing_id_index" ON "adverts" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "adverts_cell" ON "adverts" USING btree ("cell") WHERE cell is not null;--> statement-breakpoint

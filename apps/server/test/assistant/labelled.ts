@@ -11,7 +11,8 @@ const inOrder = (entries) =>
     .join('&');
 
 /** The filters of a text, and of a label, in one comparable spelling. */
-export const filtersOf = (text, places = NO_PLACES) => inOrder(Object.entries(filtersToQuery(interpret(text, places).filters)));
+export const filtersOf = (text, places = NO_PLACES) =>
+  inOrder(Object.entries(filtersToQuery(interpret(text, places).filters)));
 export const labelled = (label) => inOrder([...new URLSearchParams(label)]);
 
 /** The rows of a file of `text => filters` lines. */

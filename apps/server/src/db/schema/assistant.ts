@@ -16,10 +16,12 @@ const usage = () => ({
 
 export const memberQuotas = pgTable('member_quotas', { userId: owner(), ...usage() }, (table) => [
   primaryKey({ columns: [table.userId, table.kind, table.day] }),
+  index().on(table.day),
 ]);
 
 export const deviceQuotas = pgTable('device_quotas', { deviceId: uuid().notNull(), ...usage() }, (table) => [
   primaryKey({ columns: [table.deviceId, table.kind, table.day] }),
+  index().on(table.day),
 ]);
 
 /** What a thread is about so far, which gives "cheaper" or "the second one" a meaning. */

@@ -1,3 +1,1 @@
-import type { Feature } from '../../feature';
-
-export const aiSearchFeature: Feature = {};
+export { aiSearchFeature } from './routes';

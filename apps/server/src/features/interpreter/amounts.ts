@@ -20,7 +20,8 @@ function isPrice({ low, high, unit, scale, period, bound }: Figure): boolean {
 }
 
 function priceLimits({ low, high, bound, period }: Figure): Limits {
-  const monthly = (price: number): number => Math.min(MAX_PRICE_THB, Math.round(period === 'year' ? price / 12 : price));
+  const monthly = (price: number): number =>
+    Math.min(MAX_PRICE_THB, Math.round(period === 'year' ? price / 12 : price));
   if (high !== undefined) return { min: monthly(low), max: monthly(high) };
   if (bound?.side === 'about') return { min: monthly(low * (1 - LEEWAY)), max: monthly(low * (1 + LEEWAY)) };
   if (bound?.side === 'min') return { min: monthly(low) };
@@ -30,7 +31,8 @@ function priceLimits({ low, high, bound, period }: Figure): Limits {
 function bedroomLimits({ low, high, bound }: Figure): Limits {
   const count = Math.floor(low);
   const step = bound?.strict ? 1 : 0;
-  if (high !== undefined) return { min: count, max: bound?.side === 'min' && bound.stands === 'after' ? undefined : Math.ceil(high) };
+  if (high !== undefined)
+    return { min: count, max: bound?.side === 'min' && bound.stands === 'after' ? undefined : Math.ceil(high) };
   if (bound?.side === 'max') return { max: Math.max(0, count - step) };
   if (bound?.side === 'exact') return { min: count, max: count };
   return { min: count + (bound?.side === 'min' ? step : 0) };
@@ -58,7 +60,9 @@ export function readAmounts(tokens: Token[]): Amounts {
     if (isPlainCount) counts.add(Math.floor(figure.low));
     const used =
       isPlainCount ||
-      (figure.unit === 'bedrooms' ? narrow(bedrooms, bedroomLimits(figure)) : isPrice(figure) && narrow(price, priceLimits(figure)));
+      (figure.unit === 'bedrooms'
+        ? narrow(bedrooms, bedroomLimits(figure))
+        : isPrice(figure) && narrow(price, priceLimits(figure)));
     if (used) markUsed(tokens, figure.from, figure.to);
   }
   tokens.forEach((token, at) => {
@@ -67,7 +71,8 @@ export function readAmounts(tokens: Token[]): Amounts {
     const denied = isAny(tokens[denial], 'not');
     const after = tokens[at + 1];
     if (denied) narrow(bedrooms, { min: token.value + 1 });
-    else if (after?.kind === 'bound' && after.side === 'min' && after.stands === 'after') narrow(bedrooms, { min: token.value });
+    else if (after?.kind === 'bound' && after.side === 'min' && after.stands === 'after')
+      narrow(bedrooms, { min: token.value });
     else counts.add(token.value);
     markUsed(tokens, denied ? denial : at, at + 1);
   });

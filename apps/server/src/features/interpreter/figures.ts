@@ -22,7 +22,15 @@ function unitAfter(token: Token, value: number): Figure['unit'] {
   // "Bath" is also how many people spell baht.
   if (token.kind === 'baht' || (token.kind === 'bath' && value >= LEAST_PRICE)) return 'baht';
   if (token.kind === 'measure' && value >= 10_000 && !/^(sq|m2|ตร|ตาราง)/.test(token.text)) return undefined;
-  return isAny(token, 'bath', 'measure', 'foreign') || (token.kind === 'span' && value < LEAST_PRICE) ? 'other' : undefined;
+  return isAny(token, 'bath', 'measure', 'foreign') || (token.kind === 'span' && value < LEAST_PRICE)
+    ? 'other'
+    : undefined;
+}
+
+function leadsPrice(tokens: Token[], at: number): boolean {
+  const next = tokens[at + 1];
+  const isPrice = next?.kind === 'baht' || (next?.kind === 'number' && next.value >= LEAST_PRICE);
+  return isPrice && /^(and|or) /.test(tokens[at]!.text);
 }
 
 /** The number at `at` with the currency before it and the unit, period and bound after it. */
@@ -36,11 +44,18 @@ function readOne(tokens: Token[], at: number): Figure | undefined {
   for (let token; (token = tokens[figure.to]); figure.to++) {
     const unit = figure.unit ? undefined : unitAfter(token, figure.low);
     const beforeNumber = isAny(tokens[figure.to + 1], 'number');
+    // In "ห้องนอน 3 ห้องน้ำ 2" each label stands before its number.
+    const labelled = isAny(tokens[at - 1], 'bedrooms') && !isAny(tokens[at - 2], 'number');
+    if (unit === 'other' && beforeNumber && labelled) break;
     if (unit === 'baht' && beforeNumber && figure.low < LEAST_PRICE) break;
     if (unit) figure.unit = unit;
     else if (token.kind === 'bound' && token.stands === 'after' && !figure.bound) {
-      // "Or under 30k" bounds the next number, and "30k + pool" none.
-      if ((token.text.includes(' ') && beforeNumber && figure.unit) || isAny(tokens[figure.to + 1], 'facility')) break;
+      // "And under 30k" bounds the next number, and "30k + pool" none.
+      if (
+        leadsPrice(tokens, figure.to) ||
+        (token.text === '+' && tokens[figure.to - 1]!.end < token.start && isAny(tokens[figure.to + 1], 'facility'))
+      )
+        break;
       figure.bound = token;
     } else if ('period' in token && figure.unit !== 'bedrooms' && !figure.period && !token.text.endsWith('ละ')) {
       figure.period = token.period;
@@ -51,7 +66,8 @@ function readOne(tokens: Token[], at: number): Figure | undefined {
 
 /** Two numbers as one range, where the first may borrow the second's multiplier: "20-30k". */
 function asRange(first: Figure, second: Figure): Figure | undefined {
-  if (first.bound || (first.unit && first.unit !== second.unit && !(first.unit === 'baht' && !second.unit))) return undefined;
+  if (first.bound || (first.unit && first.unit !== second.unit && !(first.unit === 'baht' && !second.unit)))
+    return undefined;
   let [low, high] = [first.low, second.low];
   if (second.unit === 'bedrooms' || second.unit === 'other') {
     if (low > high) return undefined;
@@ -79,7 +95,7 @@ function readLead(tokens: Token[], figure: Figure, floor: number): void {
   for (let at = figure.from - 1; at >= floor; at--) {
     const token = tokens[at]!;
     const isCount = figure.low <= MOST_BEDROOMS;
-    if (token.kind === 'bound' && token.stands !== 'after' && !figure.bound) {
+    if (token.kind === 'bound' && (token.stands !== 'after' || leadsPrice(tokens, at)) && !figure.bound) {
       // A denial turns a bound round: "don't want to pay more than".
       const denial = skipBack(tokens, at, 'filler', 'price', 'to', 'with', 'deal');
       const denied = denial >= floor && tokens[denial]!.kind === 'not';

@@ -12,7 +12,7 @@ export const GRAMMAR_WORDS: Words = [
   ),
   ...counting('ten; twenty; thirty; forty, fourty; fifty; sixty; seventy; eighty; ninety', 10),
   ['สิบ', { kind: 'scale', value: 10 }],
-  ['hundred, ร้อย', { kind: 'scale', value: 100 }],
+  ['hundred, hundred and, ร้อย', { kind: 'scale', value: 100 }],
   ['k, thousand, grand, พัน, เค', { kind: 'scale', value: 1e3 }],
   ['หมื่น, หมืน', { kind: 'scale', value: 1e4 }],
   ['แสน', { kind: 'scale', value: 1e5 }],
@@ -47,7 +47,10 @@ export const GRAMMAR_WORDS: Words = [
     per square, per rai, / rai, ต่อคืน, คืนละ, /คืน, ต่อวัน, วันละ, รายวัน, ไร่ละ, ต่อไร่, ตารางวาละ, วาละ, ตารางเมตรละ, ต่อตารางเมตร`,
     { kind: 'period', period: 'other' },
   ],
-  ['price, prices, priced, price range, budget, cost, costs, costing, pay, spend, afford, ราคา, งบ, งบประมาณ, จ่าย', { kind: 'price' }],
+  [
+    'price, prices, priced, price range, budget, cost, costs, costing, pay, spend, afford, ราคา, งบ, งบประมาณ, จ่าย',
+    { kind: 'price' },
+  ],
   [
     'under, undr, below, less than, less then, fewer than, lower than, cheaper than, <, ต่ำกว่า, น้อยกว่า, ถูกกว่า, ไม่ถึง',
     { kind: 'bound', side: 'max', stands: 'before', strict: true },
@@ -87,7 +90,7 @@ export const GRAMMAR_WORDS: Words = [
   [
     `no, not, non, dont, doesnt, wont, cant, cannot, never, neither, nothing, without, w/o, except, excluding, exclude, avoid, skip,
     drop, remove, forget, anything but, anywhere but, other than, instead of, rather than, outside, away from, far from, ไม่, ไม่เอา,
-    ไม่ใช่, ไม่ต้อง, ไม่จำเป็นต้อง, ห้าม, ยกเว้น, ไร้, ไกลจาก`,
+    ไม่ใช่, ไม่ต้อง, ไม่ต้องการ, ไม่จำเป็นต้อง, ห้าม, ยกเว้น, ไร้, ไกลจาก`,
     { kind: 'not' },
   ],
   [

@@ -28,7 +28,8 @@ function dealOfPrice({ priceMin, priceMax, types }: ListingFilters): Deal | unde
 }
 
 const isGlue = (token: Token): boolean =>
-  isAny(token, 'filler', 'or', 'to', 'with', 'in', 'price', 'baht', 'rooms') || (token.kind === 'number' && token.text === 'one');
+  isAny(token, 'filler', 'or', 'to', 'with', 'in', 'price', 'baht', 'rooms') ||
+  (token.kind === 'number' && token.text === 'one');
 const isLead = (token: Token): boolean => isAny(token, 'not', 'near', 'bound');
 
 /** The stretches of text that set no filter, without the small words at their edges. */

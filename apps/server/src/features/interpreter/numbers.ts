@@ -16,7 +16,8 @@ function countsSomething(tokens: Token[], at: number): boolean {
 /** "m" is metres in "500m from the beach" and millions in "from 2m to 4m". */
 function meansMetres(tokens: Token[], at: number, count: number): boolean {
   if (tokens[at]!.text !== 'm' || isAny(tokens[at + 1], 'baht')) return false;
-  const distance = /^(from|to|of|away|walk)/.test(tokens[at + 1]?.text ?? '') && !isAny(tokens[at + 2], 'numeral', 'baht');
+  const distance =
+    /^(from|to|of|away|walk)/.test(tokens[at + 1]?.text ?? '') && !isAny(tokens[at + 2], 'numeral', 'baht');
   return count >= 300 || (distance && count >= 20);
 }
 
@@ -65,7 +66,7 @@ function readNumber(tokens: Token[], from: number): { value: number; scale: numb
 export function joinNumbers(given: Token[]): Token[] {
   const tokens = [...given];
   const joined: Token[] = [];
-  for (let at = 0; at < tokens.length; ) {
+  for (let at = 0; at < tokens.length;) {
     const token = tokens[at]!;
     // A multiplier stands alone in "ไม่เกินล้าน" and "under a million", but a lone "k" or "m" is only a letter.
     const begins = isAny(token, 'numeral', 'half') || (token.kind === 'scale' && token.text.length > 2);

@@ -5,7 +5,8 @@ import { isDenied } from './wants';
 /** Also everyday words: "at all", "to dry", "river". */
 const EVERYDAY_NAMES = new Set(['เลย', 'ตาก', 'แม่น้ำ']);
 /** How the names of islands, beaches, hills and districts begin. */
-const NAME_HEAD = /^(?:(?:koh?|khao|bang|ao|hat|haad|nai|laem|nong|khlong|mae|doi) |เกาะ|เขา|บาง|อ่าว|แหลม|หนอง|คลอง|ดอย|ปาก|นคร)./;
+const NAME_HEAD =
+  /^(?:(?:koh?|khao|bang|ao|hat|haad|nai|laem|nong|khlong|mae|doi) |เกาะ|เขา|บาง|อ่าว|แหลม|หนอง|คลอง|ดอย|ปาก|นคร)./;
 const LONGEST_NAME = 60;
 
 interface Places {
@@ -19,16 +20,22 @@ function unknownNameAt(text: string, tokens: Token[], at: number): { name: strin
   const isCapitalised = (index: number): boolean => /^\p{Lu}\p{Ll}/u.test(text.slice(tokens[index]!.start));
   const partOfName = (index: number): boolean =>
     isAny(tokens[index], 'unknown') || (isAny(tokens[index], 'wish') && isCapitalised(index));
-  const follows = (index: number): boolean => !isThai(tokens[index]!.text) || tokens[index - 1]!.end === tokens[index]!.start;
+  const follows = (index: number): boolean =>
+    !isThai(tokens[index]!.text) || tokens[index - 1]!.end === tokens[index]!.start;
   if (!partOfName(at)) return undefined;
   let next = at + 1;
-  while ((partOfName(next) || (isAny(tokens[next], 'wish') && isThai(tokens[next]!.text) && next === at + 1)) && follows(next)) next++;
+  while (
+    (partOfName(next) || (isAny(tokens[next], 'wish') && isThai(tokens[next]!.text) && next === at + 1)) &&
+    follows(next)
+  )
+    next++;
   if (!tokens.slice(at, next).some((token) => token.kind === 'unknown') || isDenied(tokens, at)) return undefined;
 
   const name = text.slice(tokens[at]!.start, tokens[next - 1]!.end);
   const lead = tokens[tokens[at - 1]?.text === 'the' && isCapitalised(at) ? at - 2 : at - 1];
   // ที่ is "at", but just as often "which".
-  const announced = isAny(lead, 'in', 'near') || /^(around|หาด)$/.test(lead?.text ?? '') || (lead?.text === 'ที่' && next === at + 1);
+  const announced =
+    isAny(lead, 'in', 'near') || /^(around|หาด)$/.test(lead?.text ?? '') || (lead?.text === 'ที่' && next === at + 1);
   return name.length <= LONGEST_NAME && (announced || NAME_HEAD.test(name.toLowerCase())) ? { name, next } : undefined;
 }
 
@@ -46,7 +53,9 @@ function readUnknownPlaces(text: string, tokens: Token[]): string[] {
 
 export function readPlaces(text: string, tokens: Token[]): Places {
   const namedCities = new Set(
-    tokens.flatMap((token) => (token.kind === 'place' && !token.candidates[0]!.city ? [token.candidates[0]!.name] : [])),
+    tokens.flatMap((token) =>
+      token.kind === 'place' && !token.candidates[0]!.city ? [token.candidates[0]!.name] : [],
+    ),
   );
   const found: { token: Token; place: NamedPlace }[] = [];
   tokens.forEach((token, at) => {
@@ -56,7 +65,10 @@ export function readPlaces(text: string, tokens: Token[]): Places {
       tokens[at] = { ...token, kind: token.text === 'เลย' ? 'filler' : 'wish' };
       return;
     }
-    const leftBehind = tokens[skipBack(tokens, at, 'filler')]?.text === 'from' && isAny(tokens[at + 1], 'to') && isAny(tokens[at + 2], 'place');
+    const leftBehind =
+      tokens[skipBack(tokens, at, 'filler')]?.text === 'from' &&
+      isAny(tokens[at + 1], 'to') &&
+      isAny(tokens[at + 2], 'place');
     if (!isDenied(tokens, at) && !leftBehind) found.push({ token, place: inNamedCity ?? token.candidates[0]! });
   });
 
@@ -70,5 +82,9 @@ export function readPlaces(text: string, tokens: Token[]): Places {
 
   const unknownPlaces = found.length > 0 ? [] : readUnknownPlaces(text, tokens);
   const areas = new Set([...kept.flatMap(({ place }) => (place.city ? [place.name] : [])), ...unknownPlaces]);
-  return { cities: [...cities].slice(0, MAX_PLACES_PER_FILTER), areas: [...areas].slice(0, MAX_PLACES_PER_FILTER), unknownPlaces };
+  return {
+    cities: [...cities].slice(0, MAX_PLACES_PER_FILTER),
+    areas: [...areas].slice(0, MAX_PLACES_PER_FILTER),
+    unknownPlaces,
+  };
 }

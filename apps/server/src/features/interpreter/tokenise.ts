@@ -10,7 +10,9 @@ const SHORT = 4;
 
 function meaningOfSign(text: string): Meaning {
   if (/^\d/.test(text)) {
-    const digits = /^\d+,\d\d?$/.test(text) ? text.replace(',', '.') : text.replace(/[, ]|\.(?=\d{3}\.)|(?<=\.\d{3})\./g, '');
+    const digits = /^\d+,\d\d?$/.test(text)
+      ? text.replace(',', '.')
+      : text.replace(/[, ]|\.(?=\d{3}\.)|(?<=\.\d{3})\./g, '');
     return { kind: 'numeral', value: Number(digits) };
   }
   if (/^[-–—]$/.test(text)) return { kind: 'to' };
@@ -23,17 +25,25 @@ export function tokenise(text: string, { lexicon, typos }: Dictionary): Token[] 
   const breaks = new Set(isThai(text) ? Array.from(thaiWords.segment(text), ({ index }) => index) : []);
   const beginsWord = (at: number): boolean => {
     const [before, piece] = [pieces[at - 1], pieces[at]];
-    return !before || !piece || before.end < piece.start || !isThai(before.text) || !isThai(piece.text) || breaks.has(piece.start);
+    return (
+      !before ||
+      !piece ||
+      before.end < piece.start ||
+      !isThai(before.text) ||
+      !isThai(piece.text) ||
+      breaks.has(piece.start)
+    );
   };
 
   const tokens: Token[] = [];
-  for (let at = 0; at < pieces.length; ) {
+  for (let at = 0; at < pieces.length;) {
     const piece = pieces[at]!;
     const last = tokens.at(-1);
     const insideUnknown = last?.kind === 'unknown' && !beginsWord(at);
     const found = lexicon.longestAt(pieces, at);
     const end = found ? pieces[found.next - 1]!.end : piece.end;
-    const endsWell = found && (beginsWord(found.next) || (end - piece.start > 1 && lexicon.longestAt(pieces, found.next)));
+    const endsWell =
+      found && (beginsWord(found.next) || (end - piece.start > 1 && lexicon.longestAt(pieces, found.next)));
 
     if (found && (end - piece.start > SHORT || (endsWell && !insideUnknown))) {
       tokens.push({ ...found.meaning, start: piece.start, end, text: text.slice(piece.start, end).toLowerCase() });

@@ -5,9 +5,9 @@ import { isAny, isThai, type Meaning, type Token } from './token';
 const SAME_SOUND = ['สศษซ', 'ทธฑฒถฐ', 'นณ', 'ลฬ', 'พภ', 'ไใ', 'ดฎ', 'ตฏ', 'คฆ'];
 const MAX_TOKENS_IN_A_NAME = 5;
 
-/** Drops what is most often mistyped: tone marks, silent letters and the choice among letters of one sound. */
+/** Drops what is most often mistyped: tone marks, silent letters, the ร of กระ, and the choice among letters of one sound. */
 function soundOf(text: string): string {
-  const bare = nameKey(text).replace(/.[ิุ]?์|[็-๋ๆ]/g, '');
+  const bare = nameKey(text).replace(/.[ิุ]?์|[็-๋ๆ]|(?<=^ก)ร(?=ะ)/g, '');
   return bare.replace(/[ก-ไ]/g, (letter) => SAME_SOUND.find((group) => group.includes(letter))?.[0] ?? letter);
 }
 

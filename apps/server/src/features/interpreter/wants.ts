@@ -7,7 +7,9 @@ export function isDenied(tokens: Token[], at: number): boolean {
   if (isAny(after, 'notBefore')) return true;
   const before = skipBack(tokens, at, 'filler', 'with', 'in', 'near', 'to');
   if (isAny(tokens[before], 'not')) return !tokens[before]!.used;
-  const listed = isAny(tokens[before], 'or') && !tokens.slice(before, at).some((token) => token.kind === 'with' || /need|want|must/.test(token.text));
+  const listed =
+    isAny(tokens[before], 'or') &&
+    !tokens.slice(before, at).some((token) => token.kind === 'with' || /need|want|must/.test(token.text));
   return listed && tokens[before - 1]?.kind === tokens[at]!.kind && isDenied(tokens, before - 1);
 }
 
@@ -40,7 +42,12 @@ export function readTypes(tokens: Token[]): HomeType[] {
     // The second type in "a house with land" or "land to build a villa" describes the first.
     const lead = skipBack(tokens, at, 'filler', 'wish', 'number', 'measure');
     if (wanted.size > 0 && isAny(tokens[lead], 'with') && !isAny(tokens[lead - 1], 'or')) return;
-    if (wanted.size > 0 && token.type === 'land' && (isAny(tokens[at + 1], 'number') || isAny(tokens[at - 1], 'measure'))) return;
+    if (
+      wanted.size > 0 &&
+      token.type === 'land' &&
+      (isAny(tokens[at + 1], 'number') || isAny(tokens[at - 1], 'measure'))
+    )
+      return;
     wanted.add(token.type);
     usedSpans.push([at, at + 1]);
   });

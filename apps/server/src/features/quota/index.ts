@@ -1,0 +1,1 @@
+export { quotaOf, spendQuota, type Allowance } from './quota';
