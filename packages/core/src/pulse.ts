@@ -35,7 +35,7 @@ export function segmentOf({ type, bedrooms }: Segment): Segment {
 export function placeKey(city: string, areaName: string): string {
   if (!areaName) return city;
   if (findArea(areaName, city)?.en === areaName) return areaName;
-  return `${[...areaName.replaceAll(',', '')].slice(0, 80).join('').trim()} (${city})`;
+  return `${[...areaName.replaceAll(',', '')].slice(0, 60).join('').trim()} (${city})`;
 }
 
 /** The weeks that a chart ending at `week` shows, oldest first. */
@@ -49,6 +49,11 @@ export function weeksUpTo(week: BangkokDay): BangkokDay[] {
 export function percentage(part: number, whole: number): number {
   return (Math.sign(part) * Math.round(Math.abs(part * 1000) / whole)) / 10 || 0;
 }
+
+/** A day that picks a week. A Buddhist-era year would pass for a date far in the future. */
+export const pulseDaySchema = z.iso
+  .date()
+  .refine((day) => day >= '2000' && day < '2500', 'Give a year from 2000, in the Gregorian calendar');
 
 const count = z.int().nullable();
 const baht = z.int().nullable();

@@ -1,1 +1,1 @@
-export { UnknownPage as default } from '@/features/shell';
+export { PulseScreen as default } from '@/features/pulse';

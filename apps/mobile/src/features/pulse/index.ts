@@ -1,3 +1,4 @@
-import type { ListingCard } from '@haabaan/core/listing';
-
-export const PriceContext = (_: { listing: ListingCard }): null => null;
+export { AreaScreen } from './area/area-screen';
+export { FavouriteAreasScreen } from './favourites-screen';
+export { PriceContext } from './price-context';
+export { PulseScreen } from './pulse-screen';

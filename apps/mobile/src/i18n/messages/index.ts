@@ -10,6 +10,7 @@ export { listings } from './listings';
 export { map } from './map';
 export { profile } from './profile';
 export { pulse } from './pulse';
+export { pulseMethod } from './pulse-method';
 export { saved } from './saved';
 export { search } from './search';
 export { shell } from './shell';

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { commaList } from '@haabaan/core/filter-query';
 import { MAX_BEDROOMS, placeNameSchema } from '@haabaan/core/filters';
-import { breakdownSchema, MAX_PULSE_AREAS, pulseSchema, segmentOf } from '@haabaan/core/pulse';
+import { breakdownSchema, MAX_PULSE_AREAS, pulseDaySchema, pulseSchema, segmentOf } from '@haabaan/core/pulse';
 import { HOME_TYPES, LANGUAGES } from '@haabaan/core/vocabulary';
 import { z } from 'zod';
 import type { Feature } from '../../feature';
@@ -13,9 +13,7 @@ import { spreadsheet } from './spreadsheet';
 const optional = <Field extends z.ZodType>(field: Field): z.ZodType<z.output<Field> | undefined> =>
   z.preprocess((value) => (value === '' ? undefined : value), field.optional()).optional();
 
-const week = optional(
-  z.iso.date().refine((day) => day >= '2000' && day < '2500', 'Give the year in the Gregorian calendar'),
-).describe('Any day of the week; the latest week when left out');
+const week = optional(pulseDaySchema).describe('Any day of the week; the latest week when left out');
 const areas = commaList(z.array(placeNameSchema).max(MAX_PULSE_AREAS))
   .default([])
   .describe("Areas or whole cities; Phuket's busiest areas when left out");

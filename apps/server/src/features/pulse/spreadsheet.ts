@@ -46,11 +46,11 @@ const WORDS = {
   sale: { en: 'Sale', th: 'ขาย' },
   studio: { en: 'Studio', th: 'สตูดิโอ' },
   condo: { en: 'Condo', th: 'คอนโด' },
-  house: { en: 'House', th: 'บ้าน' },
+  house: { en: 'House', th: 'บ้านเดี่ยว' },
   villa: { en: 'Villa', th: 'วิลล่า' },
   townhouse: { en: 'Townhouse', th: 'ทาวน์เฮาส์' },
   land: { en: 'Land', th: 'ที่ดิน' },
-  commercial: { en: 'Commercial', th: 'เชิงพาณิชย์' },
+  commercial: { en: 'Commercial', th: 'อาคารพาณิชย์' },
 } satisfies Record<string, Wording>;
 
 type Cell = string | number | null;

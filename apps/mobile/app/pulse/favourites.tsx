@@ -1,0 +1,1 @@
+export { FavouriteAreasScreen as default } from '@/features/pulse';

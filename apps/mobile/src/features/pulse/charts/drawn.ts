@@ -1,0 +1,2 @@
+export { ActivityChart } from './activity-chart';
+export { PriceChart } from './price-chart';

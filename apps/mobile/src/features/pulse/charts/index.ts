@@ -1,0 +1,1 @@
+export { ActivityChart, PriceChart } from './drawn';
