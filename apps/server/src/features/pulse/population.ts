@@ -8,18 +8,31 @@ import type { WeekSpan } from './week';
 
 const ROWS_PER_QUERY = 4000;
 
-/** A listing as it stood when the week ended, or when it went. */
-export interface Home {
-  city: string;
-  areaName: string;
+/** What the listings that share a cell have in common. */
+export interface Cell {
   deal: Deal;
   type: HomeType;
   bedrooms: number | null;
-  price: number;
-  areaM2: number | null;
+  city: string;
+  areaName: string;
 }
 
-type Columns = { [Name in keyof Home]: Home[Name][] } & { story: (Story | null)[] };
+/** A listing as it stood when the week ended, or when it went. `cell` is opaque but for `cellOf`. */
+export type Visit = (cell: string, price: number, areaM2: number | null, conduct: Conduct) => void;
+
+interface Columns extends Record<string, unknown> {
+  cells: string[];
+  prices: number[];
+  areas: (number | null)[];
+  stories: (Story | null)[];
+}
+
+const CELL = sql`concat(deal, '|', type, '|', bedrooms, '|', city, '|', area_name)`;
+
+export function cellOf(key: string): Cell {
+  const [deal, type, bedrooms, city, ...area] = key.split('|') as [Deal, HomeType, string, string, ...string[]];
+  return { deal, type, bedrooms: bedrooms ? Number(bedrooms) : null, city, areaName: area.join('|') };
+}
 
 const priceOf = (row: 'h' | 'e'): SQL =>
   sql.raw(`${row}.price_thb * case when ${row}.rent_period = 'year' then 1 else ${TWELFTHS} end`);
@@ -49,39 +62,29 @@ async function closingEventIds({ db }: Services, { start, end }: WeekSpan): Prom
 /** By column, as JSON, which is several times quicker to send and parse than by row. */
 async function readHomes({ db }: Services, ids: string, { before, start }: WeekSpan): Promise<Columns> {
   const { rows } = await db.execute<Columns>(sql`
-    select json_agg(city) as city, json_agg(area_name) as "areaName", json_agg(deal) as deal, json_agg(type) as type,
-      json_agg(bedrooms) as bedrooms, json_agg(${priceOf('h')}) as price, json_agg(area_m2) as "areaM2",
-      json_agg(case when h.at >= ${start} then json_build_object(
+    select to_json(array_agg(${CELL})) as cells, to_json(array_agg(${priceOf('h')})) as prices,
+      to_json(array_agg(area_m2)) as areas, to_json(array_agg(case when h.at >= ${start} then json_build_object(
         'newAt', (select ${epochMs(sql`new_at`)} from listings where id = h.listing_id),
         'events', case when h.kind = 'seen' then json_build_array(${eventOf('h')}) else (
           select json_agg(${eventOf('e')} order by e.id) from listing_history e
           where e.listing_id = h.listing_id and e.id <= h.id and (e.until is null or e.until >= ${before})
         ) end
-      ) end) as story
+      ) end)) as stories
     from listing_history h where h.id = any(${`{${ids}}`}::bigint[])`);
   return rows[0]!;
 }
 
-/** Visits every listing that was active in a week or went in it, reading in short queries. */
-export async function visitPopulation(
-  services: Services,
-  span: WeekSpan,
-  visit: (home: Home, conduct: Conduct) => void,
-): Promise<void> {
-  for (const ids of await closingEventIds(services, span)) {
-    services.stopping.throwIfAborted();
-    const columns = await readHomes(services, ids, span);
-    await eachGently(columns.story, (story, row) => {
-      const home = {
-        city: columns.city[row]!,
-        areaName: columns.areaName[row]!,
-        deal: columns.deal[row]!,
-        type: columns.type[row]!,
-        bedrooms: columns.bedrooms[row] ?? null,
-        price: columns.price[row]!,
-        areaM2: columns.areaM2[row] ?? null,
-      };
-      visit(home, story ? conductOf(story, span) : UNEVENTFUL);
-    });
-  }
+/** Visits every listing that was active in a week or went in it. The store reads one short batch while another is visited. */
+export async function visitPopulation(services: Services, span: WeekSpan, visit: Visit): Promise<void> {
+  const batches = await closingEventIds(services, span);
+  const work = async (): Promise<void> => {
+    for (let ids = batches.pop(); ids; ids = batches.pop()) {
+      services.stopping.throwIfAborted();
+      const { cells, prices, areas, stories } = await readHomes(services, ids, span);
+      await eachGently(stories, (story, row) =>
+        visit(cells[row]!, prices[row]!, areas[row] ?? null, story ? conductOf(story, span) : UNEVENTFUL),
+      );
+    }
+  };
+  await Promise.all([work(), work()]).finally(() => batches.splice(0));
 }

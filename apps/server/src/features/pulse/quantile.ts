@@ -10,6 +10,7 @@ function countUpTo(run: Float64Array, value: number): number {
 
 /** Bisects the range of values, narrowing each time to values that occur, so the runs are never merged. */
 function valueAtRank(runs: readonly Float64Array[], rank: number): number {
+  if (runs.length === 1) return runs[0]![rank]!;
   let [low, high] = [Infinity, -Infinity];
   for (const run of runs) {
     low = Math.min(low, run[0] ?? Infinity);
@@ -32,6 +33,21 @@ function valueAtRank(runs: readonly Float64Array[], rank: number): number {
 
 export function totalLength(runs: readonly Float64Array[]): number {
   return runs.reduce((total, run) => total + run.length, 0);
+}
+
+/** Up to this size sorting is quicker than bisecting many runs, and too quick to hold up a request. */
+const MERGE_UP_TO = 8000;
+
+export function mergedIfSmall(runs: Float64Array[]): Float64Array[] {
+  const length = totalLength(runs);
+  if (runs.length < 2 || length > MERGE_UP_TO) return runs;
+  const merged = new Float64Array(length);
+  let offset = 0;
+  for (const run of runs) {
+    merged.set(run, offset);
+    offset += run.length;
+  }
+  return [merged.sort()];
 }
 
 /** A quantile of the whole numbers in several sorted runs, interpolated between the two nearest. */

@@ -2,7 +2,7 @@ import { placeKey, segmentOf, WHOLE_MARKET } from '@haabaan/core/pulse';
 import type { Deal } from '@haabaan/core/vocabulary';
 import { breathe } from '../../breathe';
 import type { Services } from '../../services';
-import { visitPopulation, type Home } from './population';
+import { cellOf, visitPopulation } from './population';
 import { segmentKey } from './segment-key';
 import { Tally } from './tally';
 import type { WeekSpan } from './week';
@@ -23,16 +23,17 @@ export const addressOf = ({ place, deal, segment }: SegmentAddress): string => `
 
 /** Sorts a week's listings into every segment of every area and city. Each listing is held once, as two numbers. */
 export async function tallySegments(services: Services, span: WeekSpan): Promise<TalliedSegment[]> {
-  const cells = new Map<string, { home: Home; tally: Tally }>();
-  await visitPopulation(services, span, (home, conduct) => {
-    const key = `${home.deal}\0${home.type}\0${segmentOf(home).bedrooms}\0${home.city}\0${home.areaName}`;
-    let cell = cells.get(key);
-    if (!cell) cells.set(key, (cell = { home, tally: new Tally() }));
-    cell.tally.add(home, conduct);
+  const cells = new Map<string, Tally>();
+  await visitPopulation(services, span, (cell, price, areaM2, conduct) => {
+    let tally = cells.get(cell);
+    if (!tally) cells.set(cell, (tally = new Tally()));
+    tally.add(price, areaM2, conduct);
   });
 
   const segments = new Map<string, TalliedSegment>();
-  for (const { home, tally } of cells.values()) {
+  for (const [cell, tally] of cells) {
+    tally.sort();
+    const home = cellOf(cell);
     const { city, deal } = home;
     const { type, bedrooms } = segmentOf(home);
     const wider = [WHOLE_MARKET, { type, bedrooms: null }, { type: null, bedrooms }, { type, bedrooms }];

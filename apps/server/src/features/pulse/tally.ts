@@ -1,35 +1,40 @@
 import { pricePerSquareMetre } from '@haabaan/core/money';
 import { percentage, PULSE_FLOOR, type Figures } from '@haabaan/core/pulse';
 import { TWELFTHS, type Conduct } from './conduct';
-import type { Home } from './population';
-import { quantile, totalLength } from './quantile';
+import { mergedIfSmall, quantile, totalLength } from './quantile';
 
 /** A price that more than doubles or halves in a week is a corrected typing error, not the market. */
 const LARGEST_REAL_MOVE = 2;
 
+const NO_VALUES = new Float64Array();
+
 class Sample {
   private values: number[] = [];
-  private run: Float64Array | undefined;
+  sorted = NO_VALUES;
 
   add(value: number | null): void {
     if (value !== null) this.values.push(value);
   }
 
-  /** Ends the adding. */
-  get sorted(): Float64Array {
-    if (!this.run) [this.run, this.values] = [Float64Array.from(this.values).sort(), []];
-    return this.run;
+  sort(): void {
+    if (this.values.length > 0) this.sorted = new Float64Array(this.values).sort();
+    this.values = [];
   }
 }
 
-/** The listings of one area, deal, type and bedroom band. Every segment is a set of these. */
+/** The listings of one area, deal, type and number of bedrooms. Every segment is a set of these. */
 export class Tally {
   readonly prices = new Sample();
   readonly pricesPerM2 = new Sample();
   readonly daysListed = new Sample();
   readonly sums = { active: 0, arrived: 0, removed: 0, cut: 0, paired: 0, logRatio: 0 };
 
-  add({ price, areaM2 }: Home, conduct: Conduct): void {
+  /** Ends the adding. */
+  sort(): void {
+    for (const sample of [this.prices, this.pricesPerM2, this.daysListed]) sample.sort();
+  }
+
+  add(price: number, areaM2: number | null, conduct: Conduct): void {
     const { sums } = this;
     if (conduct.removed) sums.removed++;
     this.daysListed.add(conduct.daysListed);
@@ -60,9 +65,9 @@ function roundedQuantile(runs: Float64Array[], fraction: number, unit = 1): numb
 /** `weekBefore` is null when that week is a gap. */
 export function figuresOf(tallies: readonly Tally[], weekBefore: { median: number | null } | null): Figures {
   const sum = (name: keyof Tally['sums']): number => tallies.reduce((total, { sums }) => total + sums[name], 0);
-  const prices = tallies.map((tally) => tally.prices.sorted);
-  const pricesPerM2 = tallies.map((tally) => tally.pricesPerM2.sorted);
-  const daysListed = tallies.map((tally) => tally.daysListed.sorted);
+  const prices = mergedIfSmall(tallies.map((tally) => tally.prices.sorted));
+  const pricesPerM2 = mergedIfSmall(tallies.map((tally) => tally.pricesPerM2.sorted));
+  const daysListed = mergedIfSmall(tallies.map((tally) => tally.daysListed.sorted));
   const listingCount = totalLength(prices);
   const median = roundedQuantile(prices, 0.5, TWELFTHS);
   const paired = weekBefore ? sum('paired') : 0;
