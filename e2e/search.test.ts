@@ -20,11 +20,11 @@ async function readAllCards(page, total) {
         await list(page).evaluate((element) => {
           const before = element.scrollTop;
           element.scrollBy(0, 500);
-          if (element.scrollTop === before) element.scrollTo(0, 0);
+          if (element.scrollTop === before) element.scrollTop = 0;
         });
         return seen.size;
       },
-      { interval: 100, timeout: 90_000 },
+      { interval: 100, timeout: 60_000 },
     )
     .toBe(total);
   return [...seen.values()];
@@ -80,6 +80,18 @@ test('a link sets the filters and the sort, and what is wrong in it is left out'
   expect(query(page)).toEqual({ deal: 'rent', areas: 'Kata', sort: 'price_asc' });
 });
 
+test('a launch resumes the last search, and a new search starts at its top', async () => {
+  const page = await site.open('/?deal=rent&areas=Kata');
+  await heading(page, '32 homes').waitFor();
+  await page.goto('/');
+  await expect.poll(() => query(page)).toEqual({ deal: 'rent', areas: 'Kata' });
+  await page.getByRole('radio', { name: 'Buy' }).tap();
+  await heading(page, '7 homes').waitFor();
+  await list(page).evaluate((element) => (element.scrollTop = 1200));
+  await page.getByRole('radio', { name: 'Rent' }).tap();
+  await expect.poll(() => list(page).evaluate((element) => element.scrollTop)).toBe(0);
+});
+
 test('a search that finds nothing offers to clear the filters', async () => {
   const page = await site.open('/?deal=sale&priceMax=5');
   await button(page, 'Clear filters').tap();
@@ -91,7 +103,7 @@ test.each(['phone', 'desktop'])(
   async (profile) => {
     const page = await site.open('/?deal=rent&cities=Phuket', { profile });
     await cards(page).first().waitFor();
-    await list(page).evaluate((element) => element.scrollTo(0, 1500));
+    await list(page).evaluate((element) => (element.scrollTop = 1500));
     const inView = () =>
       list(page).evaluate((element) =>
         [...element.querySelectorAll('a')]
@@ -111,6 +123,7 @@ test.each(['phone', 'desktop'])(
       await list(page).waitFor({ state: step === 'goBack' ? 'visible' : 'hidden' });
     }
     await expect.poll(inView).toEqual(before);
+  expect(await list(page).evaluate((element) => element.scrollTop)).toBe(1500);
     expect(query(page)).toEqual({ deal: 'rent', cities: 'Phuket' });
   },
 );

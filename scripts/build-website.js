@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { run } from './run.js';
 import { ROOT, unlessCurrent } from './stamp.js';
@@ -46,12 +47,15 @@ function writeServiceWorker() {
 }
 
 function compressAhead() {
-  for (const name of readdirSync(OUTPUT, { recursive: true }).filter((file) => /\.(js|css|ttf|json)$/.test(file))) {
-    const file = join(OUTPUT, name);
-    const content = readFileSync(file);
-    writeFileSync(`${file}.gz`, gzipSync(content));
-    writeFileSync(`${file}.br`, brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
-  }
+  const names = readdirSync(OUTPUT, { recursive: true }).filter((name) => /\.(js|css|ttf|json)$/.test(name));
+  return Promise.all(
+    names.map(async (name) => {
+      const file = join(OUTPUT, name);
+      const content = readFileSync(file);
+      writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
+      writeFileSync(`${file}.br`, await promisify(brotliCompress)(content));
+    }),
+  );
 }
 
 export function buildWebsite() {
@@ -64,6 +68,6 @@ export function buildWebsite() {
       env: { NODE_ENV: 'production' },
     });
     await writeServiceWorker();
-    compressAhead();
+    await compressAhead();
   });
 }

@@ -32,16 +32,27 @@ interface Props<Value> {
   name: (value: Value) => string;
   chosen: readonly Value[];
   onChange: (chosen: Value[]) => void;
+  /** Offered only after "Show all". */
+  rare?: readonly Value[];
 }
 
 const SHOWN_AT_FIRST = 10;
 
 /** Any number of choices. A long list starts short, but never hides what is chosen. */
-export function Choices<Value extends string>({ title, options, name, chosen, onChange }: Props<Value>): ReactElement {
+export function Choices<Value extends string>({
+  title,
+  options,
+  name,
+  chosen,
+  onChange,
+  rare = [],
+}: Props<Value>): ReactElement {
   const t = useT();
   const [expanded, setExpanded] = useState(false);
-  const all = [...new Set([...options, ...chosen])];
-  const shown = all.filter((value, index) => expanded || index < SHOWN_AT_FIRST || chosen.includes(value));
+  const all = [...new Set([...options, ...rare, ...chosen])];
+  const shown = all.filter(
+    (value, index) => expanded || (index < SHOWN_AT_FIRST && options.includes(value)) || chosen.includes(value),
+  );
   return (
     <Group title={title}>
       {shown.map((value) => (

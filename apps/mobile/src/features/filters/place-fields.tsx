@@ -1,5 +1,5 @@
 import { MAX_PLACES_PER_FILTER } from '@haabaan/core/filters';
-import { CITIES, placeName } from '@haabaan/core/places';
+import { CITIES, MAIN_CITIES, placeName } from '@haabaan/core/places';
 import type { ReactElement } from 'react';
 import { useListedPlaces } from '@/api/listings';
 import { useLanguage, useT } from '@/i18n';
@@ -28,7 +28,8 @@ export function PlaceFields({ filters, onChange }: FieldsProps): ReactElement {
     <>
       <Choices
         title={t('filters.city')}
-        options={[...listed.map((city) => city.name), ...CITIES.map((city) => city.en)]}
+        options={[...listed.map((city) => city.name), ...MAIN_CITIES.map((city) => city.en)]}
+        rare={CITIES.map((city) => city.en)}
         name={(city) => placeName(city, language)}
         chosen={filters.cities}
         onChange={chooseCities}

@@ -1,6 +1,7 @@
 import type { ListingCard } from '@haabaan/core/listing';
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useT } from '@/i18n';
 import { useOnline, useTabsClearance } from '@/lib';
@@ -27,6 +28,8 @@ interface Props {
   /** Scrolls with the cards. */
   header?: ReactElement;
   renderCard?: (listing: ListingCard) => ReactElement;
+  /** What the list is of. When it changes, the list goes back to its top. */
+  subject?: unknown;
 }
 
 const NARROWEST_CELL = 296;
@@ -55,19 +58,28 @@ function Placeholders({ columns }: { columns: number }): ReactElement {
 }
 
 /** The one list of listings: as many columns as fit, with loading, paging, refreshing and the Retry row. */
-export function BrowseList({ listings, query, empty, header, renderCard }: Props): ReactElement {
+export function BrowseList({ listings, query, empty, header, renderCard, subject }: Props): ReactElement {
   const t = useT();
   const online = useOnline();
   const clearance = useTabsClearance();
   const [columns, setColumns] = useState(1);
   const failed = query.isError && !query.isFetching && online;
-  const loadMore = (): void => {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage?.();
-  };
+  const list = useRef<FlashListRef<ListingCard>>(null);
+  useScrollToTop(list);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
+
+  // The list tells of its end only once, perhaps while a refresh is under way, so the wish for more is kept.
+  const [endSeen, setEndSeen] = useState<string>();
+  const end = listings.at(-1)?.id;
+  const { hasNextPage, fetchNextPage } = query;
+  const moreDue = hasNextPage && endSeen === end && online && !query.isFetching && !query.isError;
+  useEffect(() => {
+    if (moreDue) void fetchNextPage?.();
+  }, [moreDue, end, fetchNextPage]);
 
   let footer = null;
-  if (failed && query.isFetchNextPageError) footer = <RetryRow onRetry={loadMore} className="m-2" />;
-  else if (query.hasNextPage && online)
+  if (failed && query.isFetchNextPageError) footer = <RetryRow onRetry={() => fetchNextPage?.()} className="m-2" />;
+  else if (hasNextPage && online && !failed)
     footer = <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} className="m-6" />;
 
   let blank: ReactElement | null = empty;
@@ -83,6 +95,7 @@ export function BrowseList({ listings, query, empty, header, renderCard }: Props
       }}
     >
       <FlashList
+        ref={list}
         testID="browse-list"
         data={listings}
         numColumns={columns}
@@ -100,7 +113,7 @@ export function BrowseList({ listings, query, empty, header, renderCard }: Props
         }
         ListEmptyComponent={blank}
         ListFooterComponent={footer}
-        onEndReached={loadMore}
+        onEndReached={() => setEndSeen(end)}
         onEndReachedThreshold={2}
         drawDistance={600}
         maintainVisibleContentPosition={{ disabled: true }}

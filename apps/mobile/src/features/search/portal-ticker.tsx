@@ -41,8 +41,8 @@ export function PortalTicker(): ReactElement {
                 onLayout={({ nativeEvent: { layout } }) => copy === 0 && layout.width > 0 && setLap(layout.width)}
               >
                 {portals.map(({ name, listingCount }) => (
-                  <View key={name} className="flex-row items-center gap-1.5 pl-4">
-                    <Text variant="caption" weight="semibold">
+                  <View key={name} className="flex-row items-center gap-1.5 pl-5">
+                    <Text variant="caption" weight="semibold" tone="muted">
                       {name}
                     </Text>
                     <Text variant="caption" tone="muted">

@@ -22,7 +22,7 @@ function SampleNotice(): ReactElement | null {
   const t = useT();
   if (!useSite().data?.sampleMarket) return null;
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View className="flex-row items-center gap-1.5 pb-1">
       <Icon name="flask-outline" size={14} tone="warning" />
       <Text variant="caption" tone="warning" className="shrink">
         {t('search.sample')}
@@ -47,8 +47,8 @@ export function FindHomes(): ReactElement {
   const narrowed = describeFilters({ ...filters, deal: null }, language).length > 0;
 
   const mapToggle = {
-    icon: mapShown ? (desktop ? 'grid-outline' : 'list') : 'map-outline',
-    label: t(mapShown ? 'search.list' : 'search.map'),
+    icon: mapShown && !desktop ? 'list' : 'map-outline',
+    label: t(mapShown ? (desktop ? 'search.hideMap' : 'search.list') : 'search.map'),
     onPress: () => setMapChoice(!mapShown),
   } as const;
 
@@ -98,8 +98,13 @@ export function FindHomes(): ReactElement {
       </View>
       <View className="flex-1 flex-row">
         {(desktop || !mapShown) && (
-          // A new search is a new list, which starts at its top.
-          <BrowseList key={JSON.stringify(search)} listings={listings} query={query} header={header} empty={empty} />
+          <BrowseList
+            subject={JSON.stringify(search)}
+            listings={listings}
+            query={query}
+            header={header}
+            empty={empty}
+          />
         )}
         {mapShown && (
           <View className={desktop ? 'w-[36%] border-l border-line' : 'flex-1'}>

@@ -1,6 +1,6 @@
 import { filterQueryFields, filterQuerySchema, filtersToQuery } from '@haabaan/core/filter-query';
 import { NO_FILTERS, SORTS, type ListingFilters, type Sort } from '@haabaan/core/filters';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { preferences } from '@/storage';
 
@@ -40,6 +40,7 @@ function show({ filters, sort }: Search): void {
 /** The search lives in the address. An address without one, as at a launch, resumes the last. */
 export function useSearch(): [Search, (change: Partial<Search>) => void] {
   const params = useLocalSearchParams();
+  const navigation = useNavigation();
   const focused = useIsFocused();
   const given = NAMES.filter((name) => params[name]);
   const unnamed = given.length === 0;
@@ -49,8 +50,13 @@ export function useSearch(): [Search, (change: Partial<Search>) => void] {
   const search = useMemo(() => searchFromParams(JSON.parse(text)), [text]);
 
   useEffect(() => {
-    if (focused) preferences.set(LAST_SEARCH, text);
-  }, [focused, text]);
+    if (!focused) return;
+    preferences.set(LAST_SEARCH, text);
+    if (!unnamed || text === FIRST_SEARCH) return;
+    // A resumed search goes into the address, to be copied and shared. A navigator still mounting would drop it.
+    const timer = setTimeout(() => navigation.setParams(JSON.parse(text)));
+    return () => clearTimeout(timer);
+  }, [focused, text, unnamed, navigation]);
 
   return [search, (change) => show({ ...search, ...change })];
 }

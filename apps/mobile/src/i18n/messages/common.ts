@@ -14,7 +14,6 @@ export const common = defineMessages({
     failed: 'We couldn’t load this.',
     offline: "You're offline",
     needsConnection: 'This will load when you’re back online.',
-    noPhoto: 'No photo',
   },
   th: {
     appName: 'หาบ้าน',
@@ -29,6 +28,5 @@ export const common = defineMessages({
     failed: 'โหลดข้อมูลไม่สำเร็จ',
     offline: 'คุณออฟไลน์อยู่',
     needsConnection: 'ข้อมูลจะโหลดเมื่อคุณกลับมาออนไลน์',
-    noPhoto: 'ไม่มีรูป',
   },
 });
