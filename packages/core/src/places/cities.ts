@@ -4,7 +4,7 @@
 export const MARKET_CITY_ROWS = `
 Phuket|ภูเก็ต|7.95|98.34|Phuket Island;เกาะภูเก็ต
 Bangkok|กรุงเทพฯ|13.746|100.535|กรุงเทพมหานคร;กทม;BKK;Krung Thep;Krung Thep Maha Nakhon;Bangkok Metropolis
-Pattaya|พัทยา|12.924|100.883|Pattaya City;เมืองพัทยา;Bang Lamung;บางละมุง
+Pattaya|พัทยา|12.924|100.883|Pattaya City;เมืองพัทยา;Bang Lamung;บางละมุง;Nong Prue;หนองปรือ
 Chiang Mai|เชียงใหม่|18.788|98.986|Chieng Mai
 Hua Hin|หัวหิน|12.568|99.958
 Koh Samui|เกาะสมุย|9.512|100.014|Samui;สมุย

@@ -1,7 +1,7 @@
 import type { Deal, HomeType } from '@haabaan/core/vocabulary';
 import { folded, remembering } from './text';
 
-const RENT = /(?<![a-z])(?:rent(?:als?|ing)?|let|lease|forrent)(?![a-z])|^r$|เช่า/;
+const RENT = /(?<![a-z])(?:rent(?:als?|ing)?|let|lease|forrent|monthly)(?![a-z])|^r$|เช่า|รายเดือน/;
 const SALE = /(?<![a-z])(?:(?:re|pre|for)?sales?|sell(?:ing)?|buy|purchase)(?![a-z])|^s$|ขาย|ซื้อ/;
 const HOLIDAY = /short[ _-]?term|holiday|vacation|daily|nightly|weekly|รายวัน|รายสัปดาห์/;
 // "ขายพร้อมผู้เช่า" is a sale with a tenant, and "สิทธิการเช่า" a leasehold.
@@ -26,11 +26,11 @@ const TYPE_WORDS: [HomeType, string][] = [
   ['townhouse', `${english('town ?(?:house|home)|terraced?(?= house|$)|row ?house')}|ทาวน?์?(?:เฮ้?า|โฮม)`],
   [
     'commercial',
-    `${english('commercial|shop ?house|shop|(?:home )?office|retail|warehouse|factory|hotel|hostel|guest ?house|showroom|restaurant|(?:apartment|whole) building')}|(?:อาคาร)?พาณิชย|ตึกแถว|ขาย ?ตึก|ห้องแถว|สำนักงาน|(?:โฮม)?ออฟฟิ[ศซต]|โกดัง|คลังสินค้า|โรงงาน|โรงแรม|ร้านค้า|หอพัก`,
+    `${english('commercial(?! land| plot)|shop ?house|shop|(?:home )?office|retail|warehouse|factory|hotel|hostel|guest ?house|showroom|restaurant|(?:apartment|whole) building')}|(?:อาคาร)?พาณิชย|ตึกแถว|ขาย ?ตึก|ห้องแถว|สำนักงาน|(?:โฮม)?ออฟฟิ[ศซต]|โกดัง|คลังสินค้า|โรงงาน|โรงแรม|ร้านค้า|ค้าปลีก|หอพัก`,
   ],
   [
     'condo',
-    `${english('condo(?:minium|tel|town)?|apartment|apt|penthouse')}|คอนโด|ห้องชุด|อาคารชุด|อ[ะ]?พาร์?[ทต]เม|เพนท์?เฮ้?า|แฟลต`,
+    `${english('condo(?:minium|tel|town)?|app?artment|apt|penthouse')}|คอนโด|ห้องชุด|อาคารชุด|อ[ะ]?พาร์?[ทต]เม|เพนท์?เฮ้?า|แฟลต`,
   ],
   ['villa', `${english('(?:pool ?)?villa')}|(?:บ้าน)?(?:พูล ?)?วิลล่?า`],
   [
@@ -43,9 +43,9 @@ const TYPE_PATTERN = new RegExp(TYPE_WORDS.map(([, words]) => `(${words})`).join
 
 /** Words that tell the type only when none of the above is there. */
 const WEAK_TYPE_WORDS: [HomeType, RegExp][] = [
-  ['condo', /\bstudio\b|สตูดิโอ|^(?:flat|duplex|loft)$|\bflat (?:for|in|to)\b/],
+  ['condo', /\bstudio\b|สตูดิโอ|^(?:flat|duplex|loft|ห้องเช่า)$|\bflat (?:for|in|to)\b/],
   ['house', /^homes?$|\b(?:family|bed(?:room)?) home\b|\bhome for\b|^บ้าน /],
-  ['commercial', /^(?:building|business|ตึก|อาคาร)$/],
+  ['commercial', /^(?:building|business|resort|รีสอร์ท|ตึก|อาคาร)$/],
 ];
 
 // What a home is near is not what it is.

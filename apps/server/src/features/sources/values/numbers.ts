@@ -41,8 +41,10 @@ function thaiAmount(phrase: string): number {
     else [millions, rest] = [millions + (rest + (pending ?? 0) || 1), 0];
     pending = null;
   }
-  // A last lone digit counts in the next scale down: "2 หมื่น 5" is 25,000.
-  const tail = pending === null ? 0 : pending * (pending < 10 ? scale / 10 : 1);
+  // Last digits go on from the scale before them: "2 หมื่น 5" is 25,000 and "2 ล้าน 95" is 2,950,000.
+  const digits = String(pending).length;
+  const goesOn = scale >= 10 ** digits && digits <= (scale < 1e6 ? 2 : 3);
+  const tail = (pending ?? 0) * (goesOn ? scale / 10 ** digits : 1);
   return millions * 1e6 + rest + tail;
 }
 

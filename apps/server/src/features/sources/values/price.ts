@@ -2,8 +2,9 @@ import { comparablePrice, MAX_PRICE_THB } from '@haabaan/core/money';
 import type { Deal, RentPeriod } from '@haabaan/core/vocabulary';
 import { Unreadable } from '../fields';
 import { NUMBER, readNumber, withThaiAmountsInDigits } from './numbers';
+import { periodIn, readPeriod, type Period } from './period';
 import { AREA_UNIT, squareMetresIn } from './size';
-import { folded, quoted, remembering } from './text';
+import { folded, quoted } from './text';
 
 export interface Price {
   priceThb: number;
@@ -28,33 +29,27 @@ const CONTRADICTION: Record<Deal, string> = {
 
 const BAHT = /^(?:thb|฿|(?:thai )?baht|bath|บาท|บ\.?|764)$/;
 const FOREIGN =
-  /[$€£¥₽₹₩元]|(?<![a-z])(?:usd|eur|gbp|aud|cad|chf|cny|rmb|hkd|jpy|myr|rub|sgd|inr|aed|sek|nok|dkk|nzd|krw|btc|usdt|(?:euro|dollar|pound|rouble|ruble)s?|yuan|yen)(?![a-z])|ดอลลาร์|ยูโร|หยวน|ปอนด์|เหรียญ|руб/;
+  /[$€£¥₽₹₩元]|(?<![a-z])(?:usd|rmb?|btc|usdt|kip|ringgit|(?<=\d ?)us|(?:euro|dollar|pound|rouble|ruble)s?|yuan|yen)(?![a-z])|ดอลลาร์|ยูโร|หยวน|ปอนด์|เหรียญ|руб/;
 const PER_AREA = new RegExp(`(?:/|per |ต่อ) ?(${AREA_UNIT})|(${AREA_UNIT}) ?ละ|\\b(psm)\\b`);
 const AMOUNT = new RegExp(
-  String.raw`(${NUMBER}) ?(?:(k)(?:thb|b)?(?![a-z])|(m(?:illions?|ill?|io|n|b|thb)?(?![a-z])|ลบ|ล\.|ล(?![ก-๙])))?`,
+  String.raw`(${NUMBER}) ?(?:(k)(?:thb|b)?(?![a-z])|(m(?:illions?|ill?|io|l?n|m|b|thb)?(?![a-z])|ลบ|ล\.|ล(?![ก-๙])))?`,
   'g',
 );
 const CONTRACT_TERMS =
   /(?<![\d,.])\d\d? ?-? ?(?:months?|years?|yrs?|เดือน|ปี)|(?:yearly|annual|monthly) (?:contract|lease)|สัญญา(?:เช่า)?ราย(?:ปี|เดือน)/g;
 
-const PERIODS: [RentPeriod | 'holiday', RegExp][] = [
-  [
-    'holiday',
-    /(?<![a-z])(?:days?|daily|nights?|nightly|weeks?|weekly|wk|wee|pw)\b|(?:^|\/ ?|ต่อ|ราย)(?:วัน|คืน|สัปดาห์|อาทิตย์)|(?:วัน|คืน|สัปดาห์)ละ/,
-  ],
-  ['month', /(?<![a-z])(?:months?|monthly|mon?|mth|pcm|pm|p\.m)\b|(?:^|\/ ?)(?:m|ด)\.?(?![a-zก-๙])|เดือน/],
-  ['year', /(?<![a-z])(?:years?|yearly|yr|ann|annum|annual|annually|pa|p\.a)\b|(?:^|\/ ?)y\b|ปี/],
-];
+// Every ISO code counts, beside a number and unless it is also an English word.
+const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency').map((code) => code.toLowerCase()));
+const BESIDE_A_NUMBER = /(?<![a-z])[a-z]{3}(?= ?\d)|(?<=\d[km]? ?)[a-z]{3}(?![a-z])/g;
 
-function periodIn(text: string): RentPeriod | 'holiday' | undefined {
-  return PERIODS.find(([, pattern]) => pattern.test(text))?.[0];
+function isForeign(text: string): boolean {
+  const codes = text.match(BESIDE_A_NUMBER) ?? [];
+  return FOREIGN.test(text) || codes.some((code) => CURRENCY_CODES.has(code) && !/thb|all|top|try/.test(code));
 }
-
-const periodOfColumn = remembering((cell) => periodIn(folded(cell).replace(/^(?:12 ?(?:months?|เดือน)?)$/, 'year')));
 
 /** Whether the price or its period column says that it is paid by the month or year. */
 export function isPeriodic(price: string, period: string): boolean {
-  return (periodIn(folded(price)) ?? periodOfColumn(period)) !== undefined;
+  return (periodIn(folded(price)) ?? readPeriod(period)) !== undefined;
 }
 
 const LABELS: Record<Deal, RegExp> = { sale: /^(?:ขาย|sale|sell)/, rent: /^(?:ให้|ค่า)?(?:เช่า|rent)/ };
@@ -67,6 +62,7 @@ function askingPart(text: string, deal: Deal): string {
   const ofDeal =
     offers.every((offer) => offer.search(DEAL_LABELS) === 0) && offers.filter((offer) => LABELS[deal].test(offer));
   return (ofDeal && ofDeal.length === 1 ? ofDeal[0]! : text)
+    .replace(/(?<=\d.*)(?:deposit|มัดจำ|ประกัน|ค่าโอน|ค่าส่วนกลาง|ผ่อน).*/, '')
     .replace(/^.*(?:เหลือ|\bnow\b|\breduced to\b)(?=.*\d)/, '')
     .replace(/(?<=\d.*)\([^()]*\d[^()]*\)/g, (aside) => (PER_AREA.test(aside) && !/\d\d/.test(aside) ? aside : ''))
     .replace(/(?:\/|per |ต่อ) ?(?:1 ?(?:year|ปี)|12 ?(?:months|เดือน))/, '/year')
@@ -82,12 +78,12 @@ function amountsIn(text: string): number[] {
 }
 
 /** The amount and the period that a cell states, or the end of a sentence on why it states none. */
-function stated(cell: string, setting: PriceSetting): { baht: number; period: ReturnType<typeof periodIn> } | string {
+function stated(cell: string, setting: PriceSetting): { baht: number; period: Period | undefined } | string {
   if (/^\d{4,}(?:\.\d+)?$/.test(cell)) return { baht: Number(cell), period: undefined };
 
   const asking = askingPart(withThaiAmountsInDigits(folded(cell)), setting.deal);
-  if (FOREIGN.test(asking)) return 'is not in baht';
-  if (/(?:\/|per |ต่อ) ?\d\d? ?(?:months|years|เดือน|ปี)/.test(asking)) return 'is not by the month or the year';
+  if (isForeign(asking)) return 'is not in baht';
+  if (/(?:\/|per |ต่อ) ?\d\d? ?(?:months|years|เดือน|ปี)/.test(asking)) return { baht: NaN, period: 'other' };
   if (/(?<![\d.,])0\d[\d -]{7}/.test(asking)) return 'holds a telephone number';
   if (LABELS[setting.deal === 'sale' ? 'rent' : 'sale'].test(asking)) return CONTRADICTION[setting.deal];
   if (/\d[.,]?x|x[.,]?\d/.test(asking)) return 'hides some of its digits';
@@ -116,10 +112,9 @@ export function readPrice(cell: string, setting: PriceSetting): Price | Unreadab
   if (typeof price === 'string') return refuse(price);
   if (setting.deal === 'sale' && price.period) return refuse(CONTRADICTION.sale);
 
-  const period = setting.deal === 'sale' ? null : (price.period ?? periodOfColumn(setting.period));
+  const period = setting.deal === 'sale' ? null : (price.period ?? readPeriod(setting.period));
   if (period === 'holiday') return refuse('is by the day or week: a holiday let');
-  if (period === undefined && setting.period)
-    return new Unreadable(`The rent period ${quoted(setting.period)} is not month or year`);
+  if (period === 'other') return refuse('has a period other than the month or the year');
 
   const rentPeriod = period === undefined ? 'month' : period;
   const priceThb = Math.round(price.baht);

@@ -5,10 +5,10 @@ export const SQUARE_WAH = 4;
 const [NGAN, RAI] = [400, 1600];
 
 const UNITS: [pattern: string, squareMetres: number][] = [
-  [String.raw`(?:sq\.? ?|square )(?:wah?|w)\b\.?|wah?\b|ตารางวา|ตร\.? ?วา?\.?|วา`, SQUARE_WAH],
-  [String.raw`(?:sq\.? ?|square )(?:ft|feet|foot)\b\.?|ft2|feet\b|ตารางฟุต|ตร\.? ?ฟุต`, 0.092903],
+  [String.raw`(?:sq\.? ?|square )(?:wah?|w)\b\.?|(?:ta[lr]ang )?wah?\b|ตารางวา|ตร\.? ?วา?\.?|วา|ว\.`, SQUARE_WAH],
+  [String.raw`(?:sq\.? ?|square )(?:ft|feet|foot)\b\.?|ft2|sf\b|feet\b|ตารางฟุต|ตร\.? ?ฟุต`, 0.092903],
   [
-    String.raw`(?:sq\.? ?|square )(?:met(?:er|re)s?|mt?r?s?)\b\.?|m\^?2|met(?:er|re)s\b|ตารางเมตร|ตร\.? ?(?:เมตร|ม\.?)`,
+    String.raw`(?:sq\.? ?|square )(?:met(?:er|re)s?|mt?r?s?)\b\.?|[mม]\^?2|met(?:er|re)s\b|ตารางเมตร|ตร\.? ?(?:เมตร|ม\.?)`,
     1,
   ],
   [String.raw`rai\b|ไร่`, RAI],
@@ -40,14 +40,17 @@ function measured(text: string, bareUnit: number): number {
     amount: readNumber(amount) + (half ? 0.5 : 0),
     unit: unit ? squareMetresIn(unit) : null,
   }));
-  const withUnits = parts.filter((part) => part.unit !== null);
-  if (withUnits.length === 0) return parts.length === 1 ? parts[0]!.amount * bareUnit : NaN;
+  const [first, ...others] = parts.filter((part, at) => part.unit !== null || parts[at - 1]?.unit === NGAN);
+  // Letters after a bare number are a unit that is not known.
+  if (!first) return parts.length === 1 && /\d[\s.+m]*$/.test(text) ? parts[0]!.amount * bareUnit : NaN;
 
-  // Rai, ngan and wah add up. Any other second measure restates the first, or measures something else.
-  let [total, previous] = [0, Infinity];
-  for (const { amount, unit } of withUnits) {
-    if (previous !== Infinity && !(previous >= NGAN && [NGAN, SQUARE_WAH].includes(unit!) && unit! < previous)) break;
-    [total, previous] = [total + amount * unit!, unit!];
+  // Rai, ngan and wah add up. Any other second measure must restate the first.
+  let [total, previous] = [first.amount * first.unit!, first.unit!];
+  for (const other of others) {
+    const unit = other.unit ?? SQUARE_WAH;
+    const addsUp = previous >= NGAN && unit < previous && (unit === NGAN || unit === SQUARE_WAH);
+    if (!addsUp) return Math.abs(other.amount * unit - total) < total * 0.05 ? total : NaN;
+    [total, previous] = [total + other.amount * unit, unit];
   }
   return total;
 }

@@ -2,7 +2,7 @@ import type { ClosedReason } from '../contract';
 import { folded, remembering } from './text';
 
 const CLOSED_WORDS: [ClosedReason, string][] = [
-  ['sold', 'sold(?: ?out)?|ขาย(?:ไป|ได้|หมด|ออก)?แล้ว|ปิดการขาย(?:แล้ว)?|โอนแล้ว'],
+  ['sold', 'sold(?: ?out)?|sale agreed|ขาย(?:ไป|ได้|หมด|ออก)? ?แล้ว|ปิดการขาย(?:แล้ว)?|โอนแล้ว'],
   [
     'rented',
     'rented(?: out)?|leased|let agreed|(?:ปล่อย|ให้|ถูก)?เช่า(?:ไป)?แล้ว|มี(?:ผู้|คน)เช่าแล้ว|ปิดการเช่า(?:แล้ว)?|ไม่ว่าง(?:แล้ว)?',
@@ -17,7 +17,7 @@ const CLOSED_WORDS: [ClosedReason, string][] = [
 const STATUS_WORDS: Partial<Record<ClosedReason, string>> = {
   rented: 'occupied|^let$|^(?:มีผู้|ติด)เช่า$',
   removed:
-    'removed|deleted|inactive|closed|cancell?ed|archived|draft|hidden|unpublished|disabled|discontinued|out ?of ?stock|ยกเลิก|ลบแล้ว|ระงับ|^จอง$|^ปิด$',
+    'removed|deleted|trash(?:ed)?|on hold|taken|not active|ถอนประกาศ|ไม่(?:ขาย|ให้เช่า)แล้ว|inactive|closed|cancell?ed|archived|draft|hidden|unpublished|disabled|discontinued|out ?of ?stock|ยกเลิก|ลบแล้ว|ระงับ|^จอง$|^ปิด$',
 };
 
 function closedBy(toPattern: (words: string, reason: ClosedReason) => string): (text: string) => ClosedReason | null {
@@ -26,7 +26,7 @@ function closedBy(toPattern: (words: string, reason: ClosedReason) => string): (
 }
 
 const inStatus = closedBy(
-  (words, reason) => `(?<![a-z]|not (?:yet )?|ยัง|ไม่)(?:${words}|${STATUS_WORDS[reason] ?? words})(?![a-z])`,
+  (words, reason) => `(?<![a-z]|not (?:yet )?|to be |ยัง|ไม่)(?:${words}|${STATUS_WORDS[reason] ?? words})(?![a-z])`,
 );
 
 export const readStatus = remembering((cell) => {
