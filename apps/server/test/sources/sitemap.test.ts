@@ -109,7 +109,7 @@ describe('a site', () => {
     expect((await site.crawl(first)).facts).toMatchObject([{ titleEn: 'Renamed' }]);
   });
 
-  it('drops a dead page, closes a sold one, and refuses by ref what it could not see', async () => {
+  it('closes a sold page, and refuses by ref what is dead or could not be seen', async () => {
     const one = page(listing());
     const site = await startSite({
       '/ok': one,
@@ -131,12 +131,18 @@ describe('a site', () => {
     expect(site.kinds(second)).toEqual({
       '/ok': 'advert',
 
+      '/gone': 'refused',
       '/sold': 'closed',
       '/down': 'refused',
       '/x': 'refused',
       '/y': 'refused',
     });
     expect(second.rows.filter((row) => row.kind === 'closed').map((row) => row.reason)).toEqual(['sold']);
+    const unchecked = await read(
+      { format: 'sitemap', location: `${site.origin}/sitemap.xml`, checkLinks: false },
+      first,
+    );
+    expect(site.kinds(unchecked)).not.toHaveProperty('/gone');
   });
 
   it.each([

@@ -88,8 +88,9 @@ export const sitemap: Format = async (source, rows, { known, signal, onProgress 
     if (verdict.kind === 'dead' || adverts.length > 0) readable++;
     if (visit.closed && visit.closed !== 'removed')
       return rows.push({ kind: 'closed', row, ref: url, reason: visit.closed });
-    // A dead page gives no row. Its advert is then missing, and the guard against mass removals applies.
-    if (verdict.kind === 'dead') return;
+    // One dead page may be part of a site-wide fault. The link checks see the whole site, so they decide.
+    // Without them its advert is simply missing, and the guard against mass removals applies.
+    if (verdict.kind === 'dead' && (!source.checkLinks || refs.length === 0)) return;
     if (adverts.length === 0) {
       const reason =
         verdict.kind === 'alive'
