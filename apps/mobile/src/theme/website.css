@@ -30,3 +30,10 @@ textarea:focus-visible {
 * {
   overflow-anchor: none;
 }
+
+/* A screen behind another keeps its layout. Without one its list would measure nothing and lose its place. */
+[aria-hidden='true']:has([data-screen]),
+[hidden]:has([data-screen]) {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -9,6 +9,9 @@ import { metrics } from '@/theme';
 import { IconButton } from './button';
 import { Text } from './text';
 
+// The website's style sheet finds screens by this.
+const SCREEN_MARK = Platform.OS === 'web' && { dataSet: { screen: '' } };
+
 /** Goes back, or to `fallback` when this screen was opened by a link. */
 export function goBack(fallback = '/'): void {
   if (router.canGoBack()) router.back();
@@ -61,7 +64,7 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View className="flex-1 bg-page" style={{ paddingTop: bare ? 0 : top }}>
+      <View {...SCREEN_MARK} className="flex-1 bg-page" style={{ paddingTop: bare ? 0 : top }}>
         {!bare && (
           <View
             className={clsx(

@@ -89,10 +89,7 @@ export function BrowseList({ listings, query, empty, header, renderCard, subject
   return (
     <View
       className="flex-1"
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A screen behind another has no width on the website.
-        if (layout.width > 0) setColumns(Math.max(1, Math.floor((layout.width - 2 * HALF_GAP) / NARROWEST_CELL)));
-      }}
+      onLayout={({ nativeEvent: { layout } }) => setColumns(Math.max(1, Math.floor((layout.width - 2 * HALF_GAP) / NARROWEST_CELL)))}
     >
       <FlashList
         ref={list}

@@ -1,3 +1,4 @@
+import { TYPE_NAMES } from '@haabaan/core/type-names';
 import { defineMessages } from '../define-messages';
 
 export const home = defineMessages({
@@ -6,12 +7,7 @@ export const home = defineMessages({
     sale: 'Buy',
     for_rent: 'For rent',
     for_sale: 'For sale',
-    condo: 'Condo',
-    house: 'House',
-    villa: 'Villa',
-    townhouse: 'Townhouse',
-    land: 'Land',
-    commercial: 'Commercial',
+    ...TYPE_NAMES.en,
     pool: 'Pool',
     gym: 'Gym',
     parking: 'Parking',
@@ -39,12 +35,7 @@ export const home = defineMessages({
     sale: 'ซื้อ',
     for_rent: 'ให้เช่า',
     for_sale: 'ขาย',
-    condo: 'คอนโด',
-    house: 'บ้านเดี่ยว',
-    villa: 'วิลล่า',
-    townhouse: 'ทาวน์เฮาส์',
-    land: 'ที่ดิน',
-    commercial: 'อาคารพาณิชย์',
+    ...TYPE_NAMES.th,
     pool: 'สระว่ายน้ำ',
     gym: 'ฟิตเนส',
     parking: 'ที่จอดรถ',
