@@ -55,14 +55,16 @@ export function PhotoMosaic({ photos, greyed, onOpen }: Props): ReactElement {
           </View>
         ))}
       </View>
-      <Button
-        small
-        kind="secondary"
-        icon="images-outline"
-        label={t('detail.allPhotos', { count: total })}
-        className="absolute bottom-3 right-3"
-        onPress={() => onOpen(0)}
-      />
+      {total > 1 && (
+        <Button
+          small
+          kind="secondary"
+          icon="images-outline"
+          label={t('detail.allPhotos', { count: total })}
+          className="absolute bottom-3 right-3"
+          onPress={() => onOpen(0)}
+        />
+      )}
     </View>
   );
 }

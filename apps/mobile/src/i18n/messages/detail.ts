@@ -48,7 +48,7 @@ export const detail = defineMessages({
     similar: 'Similar homes',
     similarOnOffer: 'Similar homes still on offer',
     photos: 'Photos',
-    allPhotos: { one: 'View photo', other: 'All %{count} photos' },
+    allPhotos: 'All %{count} photos',
     photo: 'Photo %{number} of %{total}',
   },
   th: {
