@@ -1,6 +1,6 @@
 import type { BangkokDay } from '@haabaan/core/calendar';
 import type { SampleAdvert, SampleMarket } from '../market/market';
-import { renderPicture } from '../pictures/render';
+import { recentPicture } from '../pictures/recent';
 import { addressesOf, SAMPLE_PATH, type Addresses } from './addresses';
 import { advertPage, frontPage, gonePage } from './pages';
 import { PORTALS, type FeedFormat } from './portals';
@@ -38,7 +38,7 @@ export function textAnswer(status: number, type: string, body: string): PortalAn
 const NOT_FOUND = textAnswer(404, 'text/plain', 'There is nothing at this address.');
 
 async function pictureAnswer(file: string): Promise<PortalAnswer> {
-  const body = await renderPicture(file.replace(/\.jpg$/, ''));
+  const body = await recentPicture(file.replace(/\.jpg$/, ''));
   if (!body) return NOT_FOUND;
   return { status: 200, headers: { 'content-type': 'image/jpeg', 'cache-control': 'public, max-age=86400' }, body };
 }

@@ -20,8 +20,11 @@ export function portalState({ settings }: Services): PortalState {
   return states.get(settings)!;
 }
 
+export function marketOf(services: Services): SampleMarket {
+  return (portalState(services).market ??= createMarket());
+}
+
 export function answerFor(services: Services, request: { path: string; origin: string }): Promise<PortalAnswer> {
-  const state = portalState(services);
-  state.market ??= createMarket();
-  return answerRequest(state.market, { ...request, day: bangkokDay(state.heldAt ?? services.now()) });
+  const day = bangkokDay(portalState(services).heldAt ?? services.now());
+  return answerRequest(marketOf(services), { ...request, day });
 }

@@ -1,5 +1,5 @@
 import { bangkokDay } from '@haabaan/core/calendar';
-import { PORTALS } from '@haabaan/sample-market';
+import { PORTALS, recentPicture } from '@haabaan/sample-market';
 import { sources } from '../../db/schema/catalogue';
 import { OperatorError } from '../../operator-error';
 import type { Services } from '../../services';
@@ -7,6 +7,7 @@ import type { ReportProgress } from '../../task';
 import { ingestSources } from '../catalogue';
 import { buildPulse } from '../pulse';
 import { matchWatches } from '../watches';
+import { marketOf } from './portal-state';
 import { relocate } from './relocate';
 import { missedRuns } from './replay-plan';
 import { withSampleSources } from './sample-sources';
@@ -42,6 +43,14 @@ async function replay(services: Services, runs: Date[], report: ReportProgress):
   }
 }
 
+/** Today's arrivals fill the first screen, so their covers are drawn on a spare core while the replay runs. */
+async function drawNewestCovers(services: Services, now: Date): Promise<void> {
+  const today = bangkokDay(now);
+  for (const { listedOn, pictures } of marketOf(services).homesOn(today)) {
+    if (listedOn === today && !services.stopping.aborted) await recentPicture(pictures[0]!);
+  }
+}
+
 /** Replays the days before `now` that the store lacks. History cannot be added behind a later run. */
 export async function catchUpSampleMarket(
   services: Services,
@@ -55,6 +64,7 @@ export async function catchUpSampleMarket(
 export async function prepareSampleMarket(services: Services, report: ReportProgress): Promise<void> {
   const now = services.now();
   const { past, hasToday } = await outstandingRuns(services, now);
+  if (!hasToday) services.inBackground('drawing sample pictures', () => drawNewestCovers(services, now));
   await replay(services, hasToday ? past : [...past, now], report);
   await relocate(services, services.settings.publicUrl);
   await buildPulse(services, {}, report);
