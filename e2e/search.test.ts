@@ -123,10 +123,23 @@ test.each(['phone', 'desktop'])(
       await list(page).waitFor({ state: step === 'goBack' ? 'visible' : 'hidden' });
     }
     await expect.poll(inView).toEqual(before);
-  expect(await list(page).evaluate((element) => element.scrollTop)).toBe(1500);
+    expect(await list(page).evaluate((element) => element.scrollTop)).toBe(1500);
     expect(query(page)).toEqual({ deal: 'rent', cities: 'Phuket' });
   },
 );
+
+test('another tab hides Search, which keeps its place until its own tab is pressed again', async () => {
+  const page = await site.open();
+  const offset = () => list(page).evaluate((element) => element.scrollTop);
+  await cards(page).first().waitFor();
+  await list(page).evaluate((element) => (element.scrollTop = 1500));
+  await page.getByRole('tab', { name: 'Profile' }).tap();
+  await list(page).waitFor({ state: 'hidden' });
+  await page.getByRole('tab', { name: 'Search' }).tap();
+  expect(await offset()).toBe(1500);
+  await page.getByRole('tab', { name: 'Search' }).tap();
+  await expect.poll(offset).toBe(0);
+});
 
 test('the Retry row recovers the first page and a later one', async () => {
   site.server.faults.add('/listings', 500);

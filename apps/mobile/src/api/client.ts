@@ -34,7 +34,7 @@ export function provideCredentials(source: Credentials): void {
   credentials = source;
 }
 
-export interface CallOptions {
+export interface CallDetails {
   query?: Record<string, string | number | undefined>;
   body?: unknown;
   headers?: Record<string, string>;
@@ -48,7 +48,7 @@ type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 async function send<Answer>(
   method: Method,
   path: string,
-  options: CallOptions,
+  options: CallDetails,
   token?: string | null,
 ): Promise<Answer> {
   try {
@@ -80,7 +80,7 @@ async function send<Answer>(
 }
 
 /** Calls a path under `/api`. Throws a `CallFailure`. */
-export async function call<Answer = void>(method: Method, path: string, options: CallOptions = {}): Promise<Answer> {
+export async function call<Answer = void>(method: Method, path: string, options: CallDetails = {}): Promise<Answer> {
   const token = options.anonymous ? null : await credentials?.token();
   try {
     return await send<Answer>(method, path, options, token);

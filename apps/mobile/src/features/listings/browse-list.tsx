@@ -89,7 +89,9 @@ export function BrowseList({ listings, query, empty, header, renderCard, subject
   return (
     <View
       className="flex-1"
-      onLayout={({ nativeEvent: { layout } }) => setColumns(Math.max(1, Math.floor((layout.width - 2 * HALF_GAP) / NARROWEST_CELL)))}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setColumns(Math.max(1, Math.floor((layout.width - 2 * HALF_GAP) / NARROWEST_CELL)))
+      }
     >
       <FlashList
         ref={list}
