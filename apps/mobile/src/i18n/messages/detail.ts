@@ -83,7 +83,7 @@ export const detail = defineMessages({
     viewOn: 'ดูบน %{portal}',
     linkFailed: 'เปิดลิงก์นี้ไม่ได้',
     ask: 'ถามผู้ช่วย',
-    askAbout: 'ถามผู้ช่วยเกี่ยวกับประกาศนี้',
+    askAbout: 'ถามผู้ช่วย เรื่องประกาศนี้',
     share: 'แชร์',
     linkCopied: 'คัดลอกลิงก์แล้ว',
     report: 'แจ้งว่าไม่ว่างแล้ว',

@@ -6,46 +6,27 @@ import { hasBedrooms, type Language } from '@haabaan/core/vocabulary';
 import { load } from 'cheerio';
 import { PREVIEW } from '../media';
 
-const WORDS = {
-  en: {
-    locale: 'en_GB',
-    deals: { rent: '{type} for rent', sale: '{type} for sale' },
-    periods: { month: '/month', year: '/year' },
-    baht: 'THB',
-    studio: 'Studio',
-    beds: 'bed',
-    squareMetres: 'm²',
-    gone: 'No longer available',
-  },
-  th: {
-    locale: 'th_TH',
-    deals: { rent: 'ให้เช่า{type}', sale: 'ขาย{type}' },
-    periods: { month: '/เดือน', year: '/ปี' },
-    baht: 'บาท',
-    studio: 'สตูดิโอ',
-    beds: 'ห้องนอน',
-    squareMetres: 'ตร.ม.',
-    gone: 'ประกาศนี้ไม่มีแล้ว',
-  },
-} satisfies Record<Language, unknown>;
+const LOCALES = { en: 'en_GB', th: 'th_TH' };
 
 const dotted = (parts: unknown[]): string => parts.filter(Boolean).join(' · ');
 
 /** The price leads, since chat apps cut a long title short. */
 function describe(home: ListingCard, language: Language): { title: string; description: string } {
-  const words = WORDS[language];
   const thai = language === 'th';
-  const kind = words.deals[home.deal].replace('{type}', TYPE_NAMES[language][home.type]);
+  const say = (english: string, inThai: string): string => (thai ? inThai : english);
+  const type = TYPE_NAMES[language][home.type];
+  const kind = home.deal === 'rent' ? say(`${type} for rent`, `ให้เช่า${type}`) : say(`${type} for sale`, `ขาย${type}`);
   const ownTitle = thai ? home.titleTh || home.titleEn : home.titleEn || home.titleTh;
-  const price = `${withSeparators(home.priceThb)} ${words.baht}${home.rentPeriod ? words.periods[home.rentPeriod] : ''}`;
+  const period = home.rentPeriod ? say(`/${home.rentPeriod}`, home.rentPeriod === 'year' ? '/ปี' : '/เดือน') : '';
+  const price = `${withSeparators(home.priceThb)} ${say('THB', 'บาท')}${period}`;
   const bedrooms = hasBedrooms(home.type) ? home.bedrooms : null;
   const area = (thai && home.areaNameTh) || home.areaName;
   return {
-    title: dotted([home.status === 'inactive' && words.gone, price, ownTitle || kind]),
+    title: dotted([home.status === 'inactive' && say('No longer available', 'ประกาศนี้ไม่มีแล้ว'), price, ownTitle || kind]),
     description: dotted([
       kind,
-      bedrooms === 0 ? words.studio : bedrooms && `${bedrooms} ${words.beds}`,
-      home.areaM2 && `${withSeparators(home.areaM2)} ${words.squareMetres}`,
+      bedrooms === 0 ? say('Studio', 'สตูดิโอ') : bedrooms && `${bedrooms} ${say('bed', 'ห้องนอน')}`,
+      home.areaM2 && `${withSeparators(home.areaM2)} ${say('m²', 'ตร.ม.')}`,
       [area, placeName(home.city, language)].filter(Boolean).join(', '),
     ]),
   };
@@ -59,7 +40,7 @@ export function withLinkPreview(page: string, home: ListingCard, language: Langu
   const properties = {
     type: 'website',
     site_name: 'Haabaan',
-    locale: WORDS[language].locale,
+    locale: LOCALES[language],
     // Crawlers read this address again, so it keeps the language.
     url: language === 'th' ? `${address}?lang=th` : address,
     title,
