@@ -23,9 +23,9 @@ function sourceLines(source: SourceStatus): string[] {
   ];
 }
 
-function runLine({ at, finishedAt }: Status['runs'][number], index: number): string {
+function runLine({ at, startedAt, finishedAt }: Status['runs'][number], index: number): string {
   const unfinished = index === 0 ? 'under way or interrupted' : 'interrupted';
-  const seconds = finishedAt && Math.ceil((Date.parse(finishedAt) - Date.parse(at)) / 1000);
+  const seconds = finishedAt && Math.ceil((Date.parse(finishedAt) - Date.parse(startedAt)) / 1000);
   return `  ${inBangkok(at)}  ${finishedAt ? `took ${seconds} s` : unfinished}`;
 }
 

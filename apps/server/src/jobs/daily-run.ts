@@ -1,6 +1,6 @@
 import { bangkokDay, dayStart, HOUR_MS } from '@haabaan/core/calendar';
 import { sql } from 'drizzle-orm';
-import { ingestSources, lastRunAt, type IngestOptions, type RunSummary } from '../features/catalogue';
+import { hasRunSince, ingestSources, type IngestOptions, type RunSummary } from '../features/catalogue';
 import { tendMedia } from '../features/media';
 import { buildPulse } from '../features/pulse';
 import { catchUpSampleMarket, withSampleSources } from '../features/sample-market';
@@ -52,8 +52,7 @@ export function runIfDue(services: Services): Promise<void> {
   const { db, log, settings } = services;
   const quietly: ReportProgress = () => {};
   return services.exclusively(LOCK, async () => {
-    const last = await lastRunAt(db, { finished: true });
-    if (last && last >= lastDueAt(services.now())) {
+    if (await hasRunSince(db, lastDueAt(services.now()))) {
       await matchWatches(services);
     } else {
       const { sources } = await wholeRun(services, { sourcesFile: settings.sourcesFile }, quietly);

@@ -177,6 +177,8 @@ export const sourceReads = pgTable(
 /** A run that is over but has no `finishedAt` was interrupted. */
 export const runs = pgTable('runs', {
   id: integer().primaryKey().generatedAlwaysAsIdentity(),
+  /** The time that it acted as at, which `--as-of` can set apart from `startedAt`. */
   at: moment().notNull(),
+  startedAt: moment().notNull(),
   finishedAt: moment(),
 });

@@ -1,6 +1,6 @@
 export { ingestSources, type IngestOptions } from './ingest';
 export { checkIfDue } from './links/on-demand';
-export { lastRunAt } from './records';
+export { hasRunSince } from './records';
 export { catalogueFeature } from './routes';
 export { acceptCommand, reportStatus, type SourceStatus, type Status } from './status';
 export type { RemovedByReason, RunSummary, SourceSummary } from './summary';

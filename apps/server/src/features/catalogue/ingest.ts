@@ -95,7 +95,7 @@ async function ingest(services: Services, input: Input, report: ReportProgress):
   }
   const at = await momentOfRun(services, asOf);
   const began = performance.now();
-  const [record] = dryRun ? [] : await db.insert(runs).values({ at }).returning();
+  const [record] = dryRun ? [] : await db.insert(runs).values({ at, startedAt: services.now() }).returning();
   if (record) await registerSources(db, input.sources);
 
   const stored = await db.select().from(sources);
@@ -129,7 +129,7 @@ async function ingest(services: Services, input: Input, report: ReportProgress):
       summary.held = held.get(stored.id) ?? 0;
       if (summary.outcome !== 'failed') summary.outcome = summary.held > 0 ? 'held' : 'good';
     }
-    const finishedAt = new Date(at.getTime() + performance.now() - began);
+    const finishedAt = new Date(record.startedAt.getTime() + performance.now() - began);
     await db.update(runs).set({ finishedAt }).where(eq(runs.id, record.id));
   }
   const dropped = [...summaries.values()].filter(

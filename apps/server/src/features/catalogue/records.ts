@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNotNull, max, ne, notInArray, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, isNotNull, max, ne, notInArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { nextRevision } from '../../db/revision';
 import { runs, sourceReads, sources } from '../../db/schema/catalogue';
@@ -7,13 +7,14 @@ import type { Feed, Reading } from './reading/read';
 import type { Run } from './revise';
 import { totalRefused } from './summary';
 
-/** When the latest run began, or the latest that finished. */
-export async function lastRunAt(db: Database, { finished = false } = {}): Promise<Date | null> {
-  const [row] = await db
-    .select({ at: max(runs.at) })
-    .from(runs)
-    .where(finished ? isNotNull(runs.finishedAt) : undefined);
+export async function lastRunAt(db: Database): Promise<Date | null> {
+  const [row] = await db.select({ at: max(runs.at) }).from(runs);
   return row?.at ?? null;
+}
+
+/** Whether a whole run has been made since a time. One with an earlier or a later `--as-of` does not stand in for it. */
+export async function hasRunSince(db: Database, since: Date): Promise<boolean> {
+  return (await db.$count(runs, and(isNotNull(runs.finishedAt), gte(runs.at, since), gte(runs.startedAt, since)))) > 0;
 }
 
 /** Makes the stored sources agree with the sources file. The links of one that it has dropped are left alone. */

@@ -7,7 +7,7 @@ import { ADVERT_CHECKED_AT } from '../cards';
 import { loadSources } from '../sources';
 import { countHeld } from './records';
 import { compareText } from './rules/listing';
-import { totalRefused, type RemovedByReason } from './summary';
+import { REPEATED_REF, totalRefused, type RemovedByReason } from './summary';
 
 const RUNS_SHOWN = 5;
 /** A day, and room for a run that is still under way. */
@@ -32,7 +32,7 @@ export interface SourceStatus {
 
 export interface Status {
   sources: SourceStatus[];
-  runs: { at: string; finishedAt: string | null }[];
+  runs: { at: string; startedAt: string; finishedAt: string | null }[];
 }
 
 type Counts = {
@@ -42,6 +42,7 @@ type Counts = {
   added: number;
   removed: number;
   confirmed: number;
+  listed: number;
 };
 
 const shellWord = (text: string): string => (/^\w[\w.-]*$/.test(text) ? text : `'${text.replaceAll("'", `'\\''`)}'`);
@@ -61,7 +62,8 @@ export const reportStatus: Task<{ sourcesFile: string | null }, Status> = async 
     select a.source_id as "sourceId", a.inactive_reason as reason, count(*)::int,
       count(*) filter (where a.first_seen_at >= last.at)::int as added,
       count(*) filter (where a.inactive_at >= last.at)::int as removed,
-      count(*) filter (where ${ADVERT_CHECKED_AT} >= ${dayAgo})::int as confirmed
+      count(*) filter (where ${ADVERT_CHECKED_AT} >= ${dayAgo})::int as confirmed,
+      count(*) filter (where a.standing = 'listed')::int as listed
     from adverts a join sources s on s.id = a.source_id
     left join (select source_id, max(at) as at from source_reads group by source_id) last on last.source_id = s.id
     group by a.source_id, a.inactive_reason`);
@@ -70,15 +72,16 @@ export const reportStatus: Task<{ sourcesFile: string | null }, Status> = async 
     const { id = -1, lastGoodReadAt = null } = stored.find((source) => source.portal === portal) ?? {};
     const read = reads.find(({ sourceId }) => sourceId === id);
     const groups = counts.filter(({ sourceId }) => sourceId === id);
-    const { count: active = 0, confirmed = 0 } = groups.find(({ reason }) => reason === null) ?? {};
+    const { count: active = 0, confirmed = 0, listed = 0 } = groups.find(({ reason }) => reason === null) ?? {};
     const [waiting, refused] = [held.get(id) ?? 0, totalRefused(read?.refusals ?? [])];
+    const lost = read?.refusals.filter(({ reason }) => reason !== REPEATED_REF) ?? [];
     const faults = named.includes(portal)
       ? [
           !read && 'It has not been read yet.',
           read?.outcome === 'failed' && `Its last read failed: ${read.error}`,
           lastGoodReadAt && lastGoodReadAt < dayAgo && 'It has had no good read for more than a day.',
           waiting > 0 && 'Removals are held until a later day agrees or you accept them.',
-          refused > confirmed && 'Most of its rows are refused.',
+          totalRefused(lost) > listed && 'Most of its rows are refused.',
         ]
       : ['The sources file no longer names it, so its adverts go stale.'];
     return {
@@ -102,6 +105,10 @@ export const reportStatus: Task<{ sourcesFile: string | null }, Status> = async 
   const latest = await db.select().from(runs).orderBy(desc(runs.id)).limit(RUNS_SHOWN);
   return {
     sources: portals.map(statusOf).filter(({ portal, active }) => named.includes(portal) || active > 0),
-    runs: latest.map(({ at, finishedAt }) => ({ at: at.toISOString(), finishedAt: finishedAt?.toISOString() ?? null })),
+    runs: latest.map(({ at, startedAt, finishedAt }) => ({
+      at: at.toISOString(),
+      startedAt: startedAt.toISOString(),
+      finishedAt: finishedAt?.toISOString() ?? null,
+    })),
   };
 };

@@ -40,6 +40,8 @@ export function countRemoval({ removed }: SourceSummary, reason: InactiveReason,
   if (count > 0) removed[reason] = (removed[reason] ?? 0) + count;
 }
 
+export const REPEATED_REF = 'Its ref is repeated in a row that differs; one of the rows was kept';
+
 const REASONS_KEPT = 50;
 const ROWS_KEPT = 5;
 
@@ -47,7 +49,7 @@ export function countRefusal(summary: SourceSummary, row: number, why: string): 
   const { refusals } = summary;
   const find = (reason: string): RefusedRows | undefined => refusals.find((each) => each.reason === reason);
   // A reason may quote the row, so a broken feed can have as many reasons as rows.
-  const reason = refusals.length < REASONS_KEPT || find(why) ? why : 'other reasons';
+  const reason = refusals.length < REASONS_KEPT || find(why) ? why : 'Other reasons';
   if (!find(reason)) refusals.push({ reason, count: 0, rows: [] });
   const group = find(reason)!;
   if (group.count++ < ROWS_KEPT) group.rows.push(row);

@@ -42,6 +42,11 @@ export interface ReadOutcome {
   differences: Differences | null;
 }
 
+export function failedRead({ portal }: Source, { message }: Error): ReadOutcome {
+  // A message may quote the source, and PostgreSQL stores no NUL.
+  return { summary: { ...emptySummary(portal, 'failed'), error: message.replaceAll('\0', '') }, differences: null };
+}
+
 interface Known {
   fingerprints: Map<string, string>;
   unusual: Map<string, Observed>;
@@ -145,6 +150,6 @@ export async function readAndCompare(
   } catch (error) {
     context.signal.throwIfAborted();
     if (!(error instanceof SourceError)) throw error;
-    return { summary: { ...emptySummary(source.portal, 'failed'), error: error.message }, differences: null };
+    return failedRead(source, error);
   }
 }

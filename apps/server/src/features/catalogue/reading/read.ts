@@ -9,7 +9,7 @@ import { sourceOrigin, type ReadContext, type Source } from '../../sources';
 import type { Run } from '../revise';
 import { OBSERVED } from '../sql';
 import type { SourceSummary } from '../summary';
-import { readAndCompare, type Differences, type ReadJob, type ReadOutcome } from './compare';
+import { failedRead, readAndCompare, type Differences, type ReadJob, type ReadOutcome } from './compare';
 
 const ROWS_PER_PAGE = 5000;
 
@@ -87,7 +87,12 @@ export async function readFeed(
   const known = await loadKnown(services.db, stored.id);
   const job = { source, accepted, dryRun, known, at: at.getTime(), validator: stored.validator, spoolFd: spool.fd };
   const read = (await isLarge(job)) ? readInThread : readAndCompare;
-  const { summary, differences } = await read(job, { signal: services.stopping, onProgress });
+  const { summary, differences } = await read(job, { signal: services.stopping, onProgress }).catch((err: Error) => {
+    services.stopping.throwIfAborted();
+    // Even a fault of ours costs this source only.
+    services.log.error({ err, portal: source.portal }, 'Could not read a source');
+    return failedRead(source, err);
+  });
   Object.assign(feed.summary, summary);
   return differences && { ...differences, feed, hadAdverts: known.length > 0 };
 }

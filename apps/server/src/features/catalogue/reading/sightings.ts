@@ -5,7 +5,7 @@ import type { SourceRow } from '../../sources';
 import { cellOf, marksOf } from '../rules/duplicates';
 import { hasExpired } from '../rules/freshness';
 import { listingIdOf } from '../rules/listing';
-import { countRefusal, type SourceSummary } from '../summary';
+import { countRefusal, REPEATED_REF, type SourceSummary } from '../summary';
 import type { Spool } from './spool';
 
 /** As much of an advert as placing it needs. */
@@ -51,7 +51,7 @@ export class Sightings {
     if (earlier) {
       const [rank, earlierRank] = [this.rank(sighting, ref), this.rank(earlier, ref)];
       if (rank !== earlierRank && sighting !== 'unreadable' && earlier !== 'unreadable')
-        countRefusal(this.summary, row.row, 'its ref is repeated with other values; one of the rows was kept');
+        countRefusal(this.summary, row.row, REPEATED_REF);
       if (rank <= earlierRank) return;
       if (typeof earlier === 'object') spool.drop(earlier.position);
     }
