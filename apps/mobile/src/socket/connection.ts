@@ -3,6 +3,7 @@ import { SERVER_URL } from '@/api/client';
 import { isSessionEnd, sessionToken } from '@/auth';
 import { translate } from '@/i18n';
 import { showToast } from '@/ui';
+import { loadSocketLibrary } from './library';
 
 const LONGEST_PAUSE_MS = 30_000;
 
@@ -31,8 +32,8 @@ export function holdConnection(): () => void {
   }
 
   async function create(): Promise<Socket> {
-    // Guests never load the library. Reconnecting is ours, because each try may need a new token.
-    const { io } = await import('socket.io-client');
+    // Reconnecting is ours, because each try may need a new token.
+    const io = await loadSocketLibrary();
     return io(SERVER_URL, {
       autoConnect: false,
       forceNew: true,

@@ -52,9 +52,9 @@ beforeAll(async () => {
   await call('POST', '/watches', { name: SECRET, deal: 'rent' });
   await call('POST', '/ai-search', { text: 'condo in Patong', language: 'en' });
   const threadId = (await call('POST', '/threads', {})).body.id;
-  const { socket, events } = await listen(server.url, nok.accessToken);
+  const { socket } = await listen(server.url, nok.accessToken);
   socket.emit('chat:send', { threadId, text: `Any condo? ${SECRET}` });
-  await expect.poll(() => events.map(([name]) => name), { timeout: 60_000 }).toContain('chat:reply');
+  await new Promise((resolve) => socket.once('chat:reply', resolve));
   socket.close();
   Object.assign(nok, { call, threadId });
 });
