@@ -11,6 +11,7 @@ const shown = (page, text) => page.getByText(text, { exact: true }).filter({ vis
 const titles = (page) =>
   cards(page).evaluateAll((all) =>
     all
+      .filter((each) => !each.closest('[aria-hidden="true"]'))
       .map((each) => [each.getBoundingClientRect(), /Home \w/.exec(each.innerText)[0]])
       .sort(([a], [b]) => a.y - b.y || a.x - b.x)
       .map(([, title]) => title),

@@ -21,7 +21,7 @@ function PriceMove({ listingId }: { listingId: string }): ReactElement | null {
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon name={`trending-${direction}`} size={15} tone={tone} />
-      <Text variant="label" tone={tone} className="flex-1">
+      <Text variant="note" tone={tone} className="flex-1">
         {t(`saved.${direction}`, { amount: formats.baht(Math.abs(move)) })}
       </Text>
     </View>

@@ -9,7 +9,7 @@ export const signIn = defineMessages({
     samples: 'This server has sample accounts instead of Google sign-in. Anyone who can reach it can open them.',
     sample: 'Continue as %{name} (sample)',
     privacy:
-      'From Google we keep only your name and account number, along with what you save here. You can delete it all in Profile.',
+      'From Google we keep only your name and account ID, along with what you save here. You can delete it all in Profile.',
     offline: 'Signing in needs a connection.',
     notSetUp: 'Signing in isn’t set up here yet.',
     failed: 'We couldn’t sign you in. Try again.',
