@@ -31,7 +31,7 @@ function rounded(ring: Ring): Ring {
 
 let thailand: Ring[] | undefined;
 
-/** The mainland and the islands, true to a few hundred metres. */
+/** The mainland and the islands. */
 export function thailandOutline(): Ring[] {
   return (thailand ??= unpack(THAILAND).map(rounded).map(rounded));
 }
