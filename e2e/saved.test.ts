@@ -1,4 +1,5 @@
 import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { savedListings } from '../apps/server/src/db/schema/saved';
 import { ingestFeed } from '../apps/server/test/saved/daily-feed';
 import { axeViolations, cards, screenshot, setUpWebsite, swipe } from './support';
 import { callerFor, chooseSampleAccount, eraseSampleAccounts, openSignedIn } from './support/sign-in';
@@ -222,4 +223,19 @@ test.each([
   await button(page, say('Delete my account and data', 'ลบบัญชีและข้อมูลของฉัน')).click();
   await page.getByRole('textbox').waitFor();
   await check(page, 'delete');
+});
+
+test('a thousand saves draw only the cards in view, and a removal sends only itself', async () => {
+  const homes = await site.server.seed(Array.from({ length: 1000 }, () => ({ city: 'Krabi', areaName: '' })));
+  const userId = (await nok('GET', '/me')).body.id;
+  await site.server.services.db
+    .insert(savedListings)
+    .values(homes.map((listingId) => ({ userId, listingId, savedAt: new Date() })));
+  const page = await openSignedIn(site, '/saved');
+  await shown(page, 'Synced');
+  const answer = page.waitForResponse((response) => response.request().method() === 'DELETE');
+  await button(page, 'Remove from Saved').first().tap();
+  expect((await (await answer).body()).length).toBeLessThan(200);
+  expect(await cards(page).count()).toBeLessThan(20);
+  expect(await savedOnServer()).toHaveLength(999);
 });

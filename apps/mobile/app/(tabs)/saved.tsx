@@ -1,1 +1,1 @@
-export { SavedScreen as default } from '@/features/saved';
+export { SavedTab as default } from '@/features/saved';

@@ -11,3 +11,8 @@ test('three devices with wrong clocks, kills and a bad network always converge o
   expect(faults).toEqual([]);
   expect(taps).toBeGreaterThan(300);
 });
+
+test('the schedules do catch a server that goes by arrival', async () => {
+  const app = { inject: (call) => server.app.inject({ ...call, body: undefined }) };
+  expect((await playSchedules({ ...server, app }, 20, 4)).faults).not.toEqual([]);
+});

@@ -1,1 +1,1 @@
-export { ProfileScreen } from './profile-screen';
+export { ProfileTab } from './profile-tab';

@@ -1,5 +1,5 @@
 export { Heart } from './heart';
-export { SavedScreen } from './saved-screen';
+export { SavedTab } from './saved-tab';
 export { SavedSync } from './saved-sync';
 export { useSaved } from './saved-state';
-export { FEWEST_COMPARED, MOST_COMPARED } from './compare-bar';
+export { FEWEST_COMPARED, MOST_COMPARED } from './selection-tray';

@@ -7,7 +7,7 @@ import { Button, Text } from '@/ui';
 export const FEWEST_COMPARED = 2;
 export const MOST_COMPARED = 3;
 
-export function CompareBar({ ids }: { ids: string[] }): ReactElement {
+export function SelectionTray({ ids }: { ids: string[] }): ReactElement {
   const t = useT();
   return (
     <View

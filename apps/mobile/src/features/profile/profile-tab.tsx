@@ -30,7 +30,7 @@ function LanguageRows(): ReactElement {
   );
 }
 
-export function ProfileScreen(): ReactElement {
+export function ProfileTab(): ReactElement {
   const t = useT();
   const language = useLanguage();
   const member = useMember();

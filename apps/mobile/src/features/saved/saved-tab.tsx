@@ -6,7 +6,7 @@ import { openGate, useMemberId } from '@/auth';
 import { BrowseList } from '@/features/listings';
 import { useT } from '@/i18n';
 import { Blank, Button, Screen, Segmented, showToast } from '@/ui';
-import { CompareBar, FEWEST_COMPARED, MOST_COMPARED } from './compare-bar';
+import { SelectionTray, FEWEST_COMPARED, MOST_COMPARED } from './selection-tray';
 import { ChoiceCard, SavedCard } from './saved-card';
 import { savedEngine, useSaved } from './saved-state';
 import { SyncLine } from './sync-line';
@@ -100,12 +100,12 @@ function MemberSaved(): ReactElement {
           )
         }
       />
-      {chosen && <CompareBar ids={chosen} />}
+      {chosen && <SelectionTray ids={chosen} />}
     </Screen>
   );
 }
 
-export function SavedScreen(): ReactElement {
+export function SavedTab(): ReactElement {
   const t = useT();
   const memberId = useMemberId();
   if (memberId) return <MemberSaved key={memberId} />;
