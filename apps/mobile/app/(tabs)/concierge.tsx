@@ -1,1 +1,1 @@
-export { UnknownPage as default } from '@/features/shell';
+export { ThreadList as default } from '@/features/concierge';

@@ -1,4 +1,2 @@
-import type { FieldsProps } from '@/features/filters';
-
-export const AiSearchBox = (_: FieldsProps): null => null;
-export const InterpretationHeader = (_: FieldsProps): null => null;
+export { AiSearchBox } from './ai-search-box';
+export { InterpretationHeader } from './interpretation-header';

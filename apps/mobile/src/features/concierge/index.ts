@@ -1,1 +1,3 @@
-export const useAskConcierge = (): ((listingId: string) => void) => () => {};
+export { useAskConcierge } from './open-thread';
+export { ThreadList } from './thread-list';
+export { ThreadScreen } from './thread-screen';
