@@ -50,10 +50,16 @@ function compile(listed: ListedPlaces): Dictionary {
   return dictionary;
 }
 
-const compiled = new WeakMap<ListedPlaces, Dictionary>();
+let latest: { listed: ListedPlaces; names: string; dictionary: Dictionary } | undefined;
 
 /** The words of both languages and the places, those of the table and any others that have listings. */
 export function dictionaryFor(listed: ListedPlaces): Dictionary {
-  if (!compiled.has(listed)) compiled.set(listed, compile(listed));
-  return compiled.get(listed)!;
+  if (latest?.listed === listed) return latest.dictionary;
+  // Every change to the catalogue makes a new list, but its names seldom change.
+  const names = listed.cities
+    .flatMap((city) => [city.name, ...city.areas.map((area) => `${city.name} ${area.name} ${area.nameTh}`)])
+    .sort()
+    .join();
+  latest = { listed, names, dictionary: latest?.names === names ? latest.dictionary : compile(listed) };
+  return latest.dictionary;
 }

@@ -54,13 +54,15 @@ export class Typos {
     for (let from = at; from > at - 3 && joins(tokens[from]); from--) {
       for (let to = at + 1; to <= from + MAX_TOKENS_IN_A_NAME && joins(tokens[to - 1]); to++) {
         const stretch = tokens.slice(from, to);
+        // "A joke" is one slip from Asoke, so a small English word joins a name only when the spelling is exact.
+        const exact = !thai && stretch.some((token) => isAny(token, 'filler', 'in', 'to', 'or', 'not', 'numeral'));
         const typed = soundOf(stretch.map(({ text }) => text).join(''));
         for (const { sound, meaning, slips } of this.byInitial.get(typed[0] ?? '') ?? []) {
           if (Math.abs(sound.length - typed.length) > slips) continue;
           if (meaning.kind !== 'place' && stretch.some((token) => isAny(token, 'place'))) continue;
           const made = slipsBetween(typed, sound);
           const score = Math.min(typed.length, sound.length) - 2 * made;
-          if (made <= slips && score > bestScore) [best, bestScore] = [{ from, to, meaning }, score];
+          if (made <= (exact ? 0 : slips) && score > bestScore) [best, bestScore] = [{ from, to, meaning }, score];
         }
       }
     }
