@@ -70,6 +70,21 @@ test('a minimum above the maximum cannot be applied, and closing the panel chang
   await heading(page, '80 homes').waitFor();
 });
 
+test('a finger drags the filter sheet shut, and scrolls it', async () => {
+  const page = await site.open();
+  await button(page, 'Filters').tap();
+  await swipe(page.getByRole('group', { name: 'City' }), { y: 160 });
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+
+  await button(page, 'Filters').tap();
+  const top = async (locator) => (await locator.boundingBox()).y;
+  const villa = page.getByRole('checkbox', { name: 'Villa' });
+  await villa.hover({ trial: true });
+  const before = await top(villa);
+  await swipe(page.getByRole('group', { name: 'Area' }), { y: -200 });
+  await expect.poll(() => top(villa)).toBeLessThan(before - 100);
+});
+
 test('a link sets the filters and the sort, and what is wrong in it is left out', async () => {
   const page = await site.open('/?deal=rent&areas=Kata&sort=price_desc&types=castle&priceMin=lots');
   await heading(page, '32 homes').waitFor();

@@ -56,7 +56,10 @@ function Panel({ title, onClose, footer, children }: Props): ReactElement {
 }
 
 function BottomSheet(props: Props): ReactElement {
-  const { open, onClose } = props;
+  const { open } = props;
+  // The library's drag handler keeps the callbacks of its first render.
+  const latest = useRef(props);
+  useEffect(() => void (latest.current = props));
   const sheet = useRef<ActionSheetRef>(null);
   const { height } = useWindowDimensions();
   const calm = useReducedMotion();
@@ -70,7 +73,7 @@ function BottomSheet(props: Props): ReactElement {
       gestureEnabled
       animated={!calm}
       defaultOverlayOpacity={VEIL_OPACITY}
-      onBeforeClose={() => open && onClose()}
+      onBeforeClose={() => latest.current.open && latest.current.onClose()}
       backdropProps={{ tabIndex: -1, accessible: false }}
       indicatorStyle={{ width: 36, height: 4, marginTop: 8, backgroundColor: colors.outline }}
       containerStyle={{
