@@ -92,7 +92,7 @@ export function AreaCard({ area, week }: { area: AreaPulse; week?: BangkokDay })
           <DealTile key={each} deal={each} figures={area[each]} selected={each === deal} onPress={() => choose(each)} />
         ))}
       </View>
-      <PriceChart history={area.history} deal={deal} height={168} />
+      <PriceChart history={area.history} deal={deal} height={184} />
       {DEALS.map((each) => (
         <MixNote key={each} figures={area[each]} deal={each} />
       ))}

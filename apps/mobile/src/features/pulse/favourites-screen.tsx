@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useListedPlaces } from '@/api/listings';
-import { updateProfile, useMember, whenSignedIn } from '@/auth';
+import { openGate, updateProfile, useMember } from '@/auth';
 import { useT } from '@/i18n';
 import { useOnline } from '@/lib';
 import { Blank, Chip, Field, Icon, Notice, Row, RowGroup, Screen, showToast, Text } from '@/ui';
@@ -117,7 +117,7 @@ export function FavouriteAreasScreen(): ReactElement {
           icon="star-outline"
           title={t('pulse.chooseAreas')}
           message={t('pulse.favouritesSignIn')}
-          action={{ label: t('pulse.signIn'), onPress: () => whenSignedIn(() => {}) }}
+          action={{ label: t('pulse.signIn'), onPress: () => openGate() }}
         />
       )}
     </Screen>

@@ -10,7 +10,7 @@ import { Button, Text } from '@/ui';
 import { areaPath } from './address';
 import { Panel } from './parts';
 import { usePhrases } from './phrases';
-import { PriceBand } from './price-band';
+import { QuartileBar } from './quartile-bar';
 import { standingOf } from './standing';
 
 function likeHomes(t: Translate, type: HomeType, band: number | null): string {
@@ -50,7 +50,7 @@ export function PriceContext({ listing }: { listing: ListingCard }): ReactElemen
             count,
           })}
         </Text>
-        {!perM2 && <PriceBand low={low!} median={median} high={high!} price={standing.price} />}
+        {!perM2 && <QuartileBar low={low!} median={median} high={high!} price={standing.price} />}
         <Text variant="note" tone="muted">
           {t('pulse.contextNote', { price, range: phrases.weekRange(query.data!.week!) })}
         </Text>

@@ -2,8 +2,8 @@ import { defineMessages } from '../define-messages';
 
 export const pulse = defineMessages({
   en: {
-    busiest: 'Asking prices in the busiest areas',
-    yours: 'Asking prices in your areas',
+    busiest: 'Busiest areas, asking prices',
+    yours: 'Your areas, asking prices',
     chooseAreas: 'Choose areas',
     download: 'Download CSV',
     firstTitle: 'No Market Pulse yet',
@@ -79,7 +79,7 @@ export const pulse = defineMessages({
     many_land: 'land',
     many_commercial: 'commercial space',
     thisHome: 'This home',
-    contextNote: 'Median asking price %{price}, %{range}',
+    contextNote: 'Median asking price %{price}\n%{range}',
     openPulse: 'Market Pulse for %{place}',
     favourites: 'Favourite areas',
     favouritesSignIn: 'Sign in to follow up to 10 areas, here and on your other devices.',
@@ -172,7 +172,7 @@ export const pulse = defineMessages({
     many_land: 'ที่ดิน',
     many_commercial: 'อาคารพาณิชย์',
     thisHome: 'ประกาศนี้',
-    contextNote: 'ราคาประกาศกลาง %{price} ช่วง %{range}',
+    contextNote: 'ราคาประกาศกลาง %{price}\n%{range}',
     openPulse: 'ชีพจรตลาดของ%{place}',
     favourites: 'ทำเลโปรด',
     favouritesSignIn: 'เข้าสู่ระบบเพื่อติดตามได้ถึง 10 ทำเล ทั้งบนเครื่องนี้และเครื่องอื่นของคุณ',

@@ -1,6 +1,7 @@
 import type { BangkokDay } from '@haabaan/core/calendar';
 import { placeName } from '@haabaan/core/places';
 import { TOP_BEDROOM_BAND, weeksUpTo, type Figures } from '@haabaan/core/pulse';
+import { TYPE_NAMES } from '@haabaan/core/type-names';
 import type { Language } from '@haabaan/core/vocabulary';
 import { stringify } from 'csv-stringify/sync';
 import type { Services } from '../../services';
@@ -45,12 +46,6 @@ const WORDS = {
   rent: { en: 'Rent', th: 'เช่า' },
   sale: { en: 'Sale', th: 'ขาย' },
   studio: { en: 'Studio', th: 'สตูดิโอ' },
-  condo: { en: 'Condo', th: 'คอนโด' },
-  house: { en: 'House', th: 'บ้านเดี่ยว' },
-  villa: { en: 'Villa', th: 'วิลล่า' },
-  townhouse: { en: 'Townhouse', th: 'ทาวน์เฮาส์' },
-  land: { en: 'Land', th: 'ที่ดิน' },
-  commercial: { en: 'Commercial', th: 'อาคารพาณิชย์' },
 } satisfies Record<string, Wording>;
 
 type Cell = string | number | null;
@@ -81,7 +76,7 @@ export async function* spreadsheet(
       const rows = (await readBreakdown(services, key, week)).map((item) => [
         ...leading,
         WORDS[item.deal][language],
-        WORDS[item.type ?? 'all'][language],
+        item.type ? TYPE_NAMES[language][item.type] : WORDS.all[language],
         bedroomsCell(item.bedrooms, language),
         ...figureNames.map((name) => item[name]),
       ]);

@@ -6,7 +6,7 @@ import { useFormats, useT } from '@/i18n';
 import { Text } from '@/ui';
 import { Panel } from '../parts';
 import { usePhrases } from '../phrases';
-import { PriceBand } from '../price-band';
+import { QuartileBar } from '../quartile-bar';
 
 export function MiddleHalf({ figures }: { figures: Figures }): ReactElement | null {
   const t = useT();
@@ -14,7 +14,7 @@ export function MiddleHalf({ figures }: { figures: Figures }): ReactElement | nu
   if (low === null || median === null || high === null) return null;
   return (
     <Panel title={t('pulse.band')}>
-      <PriceBand low={low} median={median} high={high} />
+      <QuartileBar low={low} median={median} high={high} />
     </Panel>
   );
 }

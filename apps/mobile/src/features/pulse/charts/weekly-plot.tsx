@@ -59,7 +59,7 @@ export function WeeklyPlot({ history, height, caption, inWords, ticks, reading, 
   const last = history.length - 1;
   const plotHeight = height - CAPTION_HEIGHT;
   const floor = plotHeight - DATES;
-  const left = Math.max(...ticks.map((tick) => brief(tick).length)) * CHARACTER_WIDTH + 8;
+  const left = Math.max(...ticks.map((tick) => brief(tick).length)) * CHARACTER_WIDTH + 10;
   const band = (width - left - RIGHT) / history.length;
   const x = (index: number): number => left + (index + 0.5) * band;
   const y = (value: number): number => floor - ((value - ticks[0]!) / (ticks.at(-1)! - ticks[0]!)) * (floor - TOP);

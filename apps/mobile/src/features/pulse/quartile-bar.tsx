@@ -16,7 +16,7 @@ interface Props {
 const INSET = 22;
 
 /** The middle half of prices on a track. A price far outside it rests at the track's end. */
-export function PriceBand({ low, median, high, price }: Props): ReactElement {
+export function QuartileBar({ low, median, high, price }: Props): ReactElement {
   const t = useT();
   const { baht } = useFormats();
   const along = (value: number): number => {
@@ -24,6 +24,8 @@ export function PriceBand({ low, median, high, price }: Props): ReactElement {
     return Math.min(98, Math.max(2, 50 + fromMiddle * (100 - 2 * INSET)));
   };
   const labelled = along(price ?? median);
+  // The label is a third of the track wide: centred on its mark, but never far past an end.
+  const labelLeft = Math.min(72, Math.max(-5, labelled - 100 / 6));
   return (
     <View
       accessible
@@ -31,13 +33,9 @@ export function PriceBand({ low, median, high, price }: Props): ReactElement {
       aria-label={t('pulse.bandInWords', { low: baht(low), high: baht(high) })}
       className="gap-1"
     >
-      <View className="flex-row">
-        <View style={{ flex: labelled }} />
-        <Text variant="caption" weight="semibold">
-          {t(price === undefined ? 'pulse.median' : 'pulse.thisHome')}
-        </Text>
-        <View style={{ flex: 100 - labelled }} />
-      </View>
+      <Text variant="caption" weight="semibold" className="w-1/3 text-center" style={{ marginLeft: `${labelLeft}%` }}>
+        {t(price === undefined ? 'pulse.median' : 'pulse.thisHome')}
+      </Text>
       <View className="h-5 justify-center">
         <View className="h-1 rounded-full bg-outline" />
         <View className="absolute h-2.5 rounded-full bg-accent" style={{ left: `${INSET}%`, right: `${INSET}%` }} />
