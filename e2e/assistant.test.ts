@@ -155,6 +155,7 @@ describe('the concierge', () => {
       const latest = replies(page).getByText('ราคาต่ำที่สุด');
       await expect.poll(async () => (await latest.boundingBox()).y).toBeLessThan(300);
       await composer(page).fill('ที่ตั้ง ผู้ใช้ น้ำ\nบรรทัดที่สอง');
+      await expect.poll(() => composer(page).evaluate((box) => box.scrollHeight - box.clientHeight)).toBeLessThan(2);
       await screenshot(page, `thread-th-${profile}`);
 
       const address = page.url();

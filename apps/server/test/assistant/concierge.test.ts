@@ -17,15 +17,13 @@ beforeAll(async () => {
   ids = await server.seed(HOMES);
   const { db } = server.services;
   const [source] = await db.select().from(sources);
-  await db
-    .insert(sourceReads)
-    .values(
-      [5, 6, 7, 8, 9, 10, 11].map((day) => ({
-        sourceId: source.id,
-        at: new Date(Date.UTC(2026, 0, day)),
-        outcome: 'good',
-      })),
-    );
+  await db.insert(sourceReads).values(
+    [5, 6, 7, 8, 9, 10, 11].map((day) => ({
+      sourceId: source.id,
+      at: new Date(Date.UTC(2026, 0, day)),
+      outcome: 'good',
+    })),
+  );
   await buildPulse(server.services, {}, () => {});
 });
 afterAll(() => server.close());

@@ -47,7 +47,7 @@ export function Composer({ sending }: { sending: Sending }): ReactElement {
             rows: 1,
             autoFocus: desktop,
             onKeyPress: desktop ? sendOnEnter : undefined,
-            onContentSizeChange: ({ nativeEvent }) => setHeight(text ? nativeEvent.contentSize.height : undefined),
+            onContentSizeChange: ({ nativeEvent }) => setHeight(nativeEvent.contentSize.height),
           })}
         />
         <IconButton

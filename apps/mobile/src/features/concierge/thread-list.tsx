@@ -9,7 +9,7 @@ import { Blank, Button, Icon, Loading, Notice, RetryRow, Screen, Tap, Text } fro
 import { NextPageButton } from './next-page';
 import { threadRoute, useOpenThread } from './open-thread';
 import { useThreads } from './queries';
-import { SignInPrompt } from './sign-in-prompt';
+import { GuestConcierge } from './guest-view';
 
 function ThreadRow({ thread }: { thread: Thread }): ReactElement {
   const formats = useFormats();
@@ -73,5 +73,5 @@ function MemberThreads({ memberId }: { memberId: string }): ReactElement {
 
 export function ThreadList(): ReactElement {
   const memberId = useMemberId();
-  return memberId ? <MemberThreads memberId={memberId} /> : <SignInPrompt />;
+  return memberId ? <MemberThreads memberId={memberId} /> : <GuestConcierge />;
 }

@@ -11,7 +11,7 @@ import { storeDraft } from './drafts';
 import { NextPageButton } from './next-page';
 import { threadsKey, transcriptKey, useTranscript } from './queries';
 import { useSending } from './sending';
-import { SignInPrompt } from './sign-in-prompt';
+import { GuestConcierge } from './guest-view';
 import { Transcript } from './transcript';
 
 const ALL_THREADS = '/concierge';
@@ -94,6 +94,6 @@ export function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
   return memberId ? (
     <Chat key={`${memberId} ${threadId}`} memberId={memberId} threadId={threadId} />
   ) : (
-    <SignInPrompt back={ALL_THREADS} />
+    <GuestConcierge back={ALL_THREADS} />
   );
 }

@@ -53,7 +53,7 @@ export function compareHomes({ voice }: Turn, given: ListingCard[]): Answer {
   );
   const lines = homes.map((home, index) => `${index + 1}. ${voice.home(home)}`);
   return {
-    text: [...lines, verdict].join('\n').trim(),
+    text: [verdict, ...lines].join('\n\n').trim(),
     cited: homes,
     retrieved: homes,
     topic: { shownIds: homes.map(({ id }) => id), focusId: null },

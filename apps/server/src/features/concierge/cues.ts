@@ -1,6 +1,6 @@
 const CUES = {
   legal:
-    /\b(legal\w*|illegal|laws?|lawyers?|visas?|residency|tax(es|ation)?|stamp duty|transfer fees?|ownership|title deeds?|chanote|usufruct|nominee|inherit\w*|evict\w*|sue|work permit|due diligence|foreign quota|(tenants?|landlords?|my)'?s? rights|thai company|deposit back|(break|terminate|cancel) (my|the|a) lease)\b|\b(can|may|could|do|are|is) (a |an )?(foreigners?|expats?|farangs?|non-\w+)\b|\b(can|may|could) (i|we) own\b|\bas a foreigner\b|กฎหมาย|กฏหมาย|ทนาย|วีซ่า|ภาษี(?!เจริญ)|กรรมสิทธิ์|โฉนด|ค่าโอน|ธรรมเนียม|นอมินี|มรดก|ฟ้อง|ขับไล่|ถือครอง|คืน(เงิน)?มัดจำ|ต่างชาติ.*(ซื้อ|เจ้าของ|ถือ)/,
+    /\b(legal\w*|illegal|laws?|lawyers?|visas?|residency|tax(es|ation)?|stamp duty|transfer fees?|ownership|title deeds?|chanote|usufruct|nominee|inherit\w*|evict\w*|sue|work permit|due diligence|foreign quota|(tenants?|landlords?|my)'?s? rights|thai company|deposit back|(break|terminate|cancel) (my|the|a) lease)\b|\b(can|may|could|do|are|is) (a |an )?(foreigners?|expats?|farangs?|non-\w+)\b|\b(can|may|could) (i|we) own\b|\bas a foreigner\b|กฎหมาย|กฏหมาย|ทนาย|วีซ่า|ภาษี(?!เจริญ)|กรรมสิทธิ์|โฉนด|(?<!ฟรี)ค่าโอน|ธรรมเนียม|นอมินี|มรดก|ฟ้อง|ขับไล่|ถือครอง|คืน(เงิน)?มัดจำ|ต่างชาติ.*(ซื้อ|เจ้าของ|ถือ)/,
   /** Legal in a question, but also found in searches: "condo in Kata, 6 month contract". */
   paperwork: /\b(contracts?|agreements?|clauses?|freehold|leasehold)\b|สัญญา|ฟรีโฮลด์|ลีสโฮลด์/,
   market:

@@ -3,7 +3,7 @@ import type { Words } from './lexicon';
 /** Deals, types and facilities. */
 export const HOME_WORDS: Words = [
   [
-    `rent, rents, renting, rental, rentals, for rent, to let, lease, leasing, 4 rent, เช่า, ให้เช่า, ค่าเช่า, เช่าอยู่`,
+    `rent, rents, renting, rental, rentals, rentel, for rent, for rnet, to let, lease, leasing, 4 rent, เช่า, ให้เช่า, ค่าเช่า, เช่าอยู่`,
     { kind: 'deal', deal: 'rent' },
   ],
   [

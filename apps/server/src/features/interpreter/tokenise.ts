@@ -45,7 +45,10 @@ export function tokenise(text: string, { lexicon, typos }: Dictionary): Token[] 
     const endsWell =
       found && (beginsWord(found.next) || (end - piece.start > 1 && lexicon.longestAt(pieces, found.next)));
 
-    if (found && (end - piece.start > SHORT || (endsWell && !insideUnknown))) {
+    // The segmenter cuts badly around a name that it does not know, so แถว and ใกล้ are trusted without it.
+    const short = found && ['in', 'near'].includes(found.meaning.kind) ? 2 : SHORT;
+
+    if (found && (end - piece.start > short || (endsWell && !insideUnknown))) {
       tokens.push({ ...found.meaning, start: piece.start, end, text: text.slice(piece.start, end).toLowerCase() });
       at = found.next;
       continue;

@@ -11,12 +11,18 @@ function soundOf(text: string): string {
   return bare.replace(/[ก-ไ]/g, (letter) => SAME_SOUND.find((group) => group.includes(letter))?.[0] ?? letter);
 }
 
-const lettersOf = (text: string): string => [...text].sort().join('');
-
-/** Edits between two spellings, where two letters that changed places count as one. */
+/** Edits between two spellings, where two neighbours that changed places count as one. */
 function slipsBetween(a: string, b: string): number {
   const edits = distance(a, b);
-  return edits === 2 && lettersOf(a) === lettersOf(b) ? 1 : edits;
+  if (edits !== 2) return edits;
+  const at = a.split('').findIndex((letter, index) => letter !== b[index]);
+  return a.slice(0, at) + a[at + 1] + a[at] + a.slice(at + 2) === b ? 1 : 2;
+}
+
+/** Short words lie too close to other real words: "house" to "horse", "selling" to "setting". */
+function slipsAllowed(sound: string, { kind }: Meaning): number {
+  if (kind === 'place') return sound.length >= 9 ? 2 : Number(sound.length >= 5 || isThai(sound));
+  return sound.length >= 11 ? 2 : Number(sound.length >= (kind === 'deal' ? 8 : 6));
 }
 
 /** Finds what a mistyped word or name was meant to be. */
@@ -25,12 +31,9 @@ export class Typos {
 
   add(phrase: string, meaning: Meaning): void {
     const sound = soundOf(phrase);
-    const isPlace = meaning.kind === 'place';
-    if (sound.length < (isPlace ? 4 : 5)) return;
-    // Short words lie too close to other real words: "rent" to "rest", "house" to "horse".
-    const slips = sound.length >= 9 ? 2 : Number(isPlace ? sound.length >= 5 : sound.length >= 6);
+    if (sound.length < (meaning.kind === 'place' ? 4 : 5)) return;
     const alike = this.byInitial.get(sound[0]!) ?? this.byInitial.set(sound[0]!, []).get(sound[0]!)!;
-    alike.push({ sound, meaning, slips });
+    alike.push({ sound, meaning, slips: slipsAllowed(sound, meaning) });
   }
 
   /** Replaces each stretch that holds an unknown word and is nearly a known phrase. */
@@ -62,7 +65,8 @@ export class Typos {
           if (meaning.kind !== 'place' && stretch.some((token) => isAny(token, 'place'))) continue;
           const made = slipsBetween(typed, sound);
           const score = Math.min(typed.length, sound.length) - 2 * made;
-          if (made <= (exact ? 0 : slips) && score > bestScore) [best, bestScore] = [{ from, to, meaning }, score];
+          if (made <= (exact || typed.length < 5 ? 0 : slips) && score > bestScore)
+            [best, bestScore] = [{ from, to, meaning }, score];
         }
       }
     }

@@ -4,7 +4,7 @@ import { useT } from '@/i18n';
 import { useOnline } from '@/lib';
 import { Blank, Screen } from '@/ui';
 
-export function SignInPrompt({ back }: { back?: string }): ReactElement {
+export function GuestConcierge({ back }: { back?: string }): ReactElement {
   const t = useT();
   const online = useOnline();
   return (
