@@ -1,1 +1,1 @@
-export { UnknownPage as default } from '@/features/shell';
+export { WatchesTab as default } from '@/features/watches';

@@ -52,3 +52,5 @@ const logError = console.error;
 console.error = (message, ...rest) => {
   if (!/not wrapped in act|not configured to support act/.test(message)) logError(message, ...rest);
 };
+
+jest.mock('expo-notifications', () => ({ getPermissionsAsync: async () => ({ status: 'undetermined' }) }));

@@ -1,1 +1,2 @@
 export const AlertBridge = (): null => null;
+export { useNotificationPermission } from './use-notification-permission';

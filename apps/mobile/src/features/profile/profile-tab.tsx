@@ -2,8 +2,9 @@ import { placeName } from '@haabaan/core/places';
 import { LANGUAGE_CHOICES } from '@haabaan/core/vocabulary';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useMember, whenSignedIn } from '@/auth';
+import { useNotificationPermission } from '@/features/alerts';
 import { chooseLanguage, useLanguage, useLanguageChoice, useT } from '@/i18n';
 import { Icon, Row, RowGroup, Screen } from '@/ui';
 import { AccountRows } from './account-rows';
@@ -30,6 +31,21 @@ function LanguageRows(): ReactElement {
   );
 }
 
+function NotificationRow(): ReactElement {
+  const t = useT();
+  const { status, openSettings } = useNotificationPermission();
+  // A page cannot open the browser's settings, so it says where they are.
+  const hint = Platform.OS === 'web' ? 'profile.inBrowser' : 'profile.inSettings';
+  return (
+    <Row
+      icon={status === 'denied' ? 'notifications-off-outline' : 'notifications-outline'}
+      label={t(`profile.${status}`)}
+      detail={t(hint)}
+      onPress={Platform.OS === 'web' ? undefined : openSettings}
+    />
+  );
+}
+
 export function ProfileTab(): ReactElement {
   const t = useT();
   const language = useLanguage();
@@ -47,6 +63,9 @@ export function ProfileTab(): ReactElement {
           detail={areas || t('profile.noFavourites')}
           onPress={() => whenSignedIn(() => router.push('/pulse/favourites'))}
         />
+      </RowGroup>
+      <RowGroup title={t('profile.notifications')}>
+        <NotificationRow />
       </RowGroup>
       {member && <AccountRows key={member.id} />}
     </Screen>

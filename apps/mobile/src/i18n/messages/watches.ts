@@ -1,3 +1,9 @@
 import { defineMessages } from '../define-messages';
 
-export const watches = defineMessages({ en: {}, th: {} });
+export const watches = defineMessages({
+  en: {
+    absent: 'Watches are not available yet',
+    meanwhile: 'Sort a search by newest to see what has just been listed.',
+  },
+  th: { absent: 'ยังไม่เปิดให้ติดตามการค้นหา', meanwhile: 'เรียงผลการค้นหาจากใหม่ที่สุด เพื่อดูประกาศที่เพิ่งลง' },
+});
