@@ -47,7 +47,15 @@ const zones = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '.cache', 'data', `${APP}/{android,ios}`, `${APP}/*-env.d.ts`]),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '.cache',
+    'data',
+    'packages/core/src/coastline-rings.js',
+    `${APP}/{android,ios}`,
+    `${APP}/*-env.d.ts`,
+  ]),
   js.configs.recommended,
   typescript.configs.recommended,
   {
