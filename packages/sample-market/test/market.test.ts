@@ -1,4 +1,5 @@
 import { shiftDay } from '@haabaan/core/calendar';
+import { isOnLand } from '@haabaan/core/coastline';
 import { comparablePrice } from '@haabaan/core/money';
 import { findArea, MAIN_CITIES, metresBetween } from '@haabaan/core/places';
 import { HOME_TYPES } from '@haabaan/core/vocabulary';
@@ -36,7 +37,8 @@ describe('the market', () => {
     expect(createMarket({ homes: 200, seed: 'other' }).homesOn(DAY)).not.toEqual(fresh.homesOn(DAY));
   });
 
-  test('stands in every main city, mostly in Phuket', () => {
+  test('stands on land in every main city, mostly in Phuket', () => {
+    expect(advertsOn(DAY).filter(({ lat, lng }) => !isOnLand(lat, lng))).toEqual([]);
     expect(homes.filter((home) => metresBetween(home, findArea(home.areaName)) > 4000)).toEqual([]);
     expect(new Set(homes.map(({ city }) => city))).toEqual(new Set(MAIN_CITIES.map(({ en }) => en)));
     expect(new Set(homes.map(({ type }) => type))).toEqual(new Set(HOME_TYPES));

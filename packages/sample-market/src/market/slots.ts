@@ -1,3 +1,4 @@
+import { isOnLand } from '@haabaan/core/coastline';
 import { areasOf, nearestPlace, type Area, type Point } from '@haabaan/core/places';
 import type { Deal, HomeType } from '@haabaan/core/vocabulary';
 import { seeded, type Random } from '../random';
@@ -56,6 +57,13 @@ const CELL_DEGREES = 0.0005;
 const SPREAD_CELLS = 9;
 const TRIES_BEFORE_CROSSING_BORDERS = 40;
 
+/** About 110 m, since the outline of the coast is rough. */
+const SHORE_DEGREES = 0.001;
+
+function isInland({ lat, lng }: Point): boolean {
+  return [0, -SHORE_DEGREES, SHORE_DEGREES].every((step) => isOnLand(lat + step, lng) && isOnLand(lat, lng + step));
+}
+
 function freeSpot(random: Random, area: Area, taken: Set<string>): Point {
   const rivals = areasOf(area.city);
   for (let tries = 0; ; tries++) {
@@ -65,6 +73,7 @@ function freeSpot(random: Random, area: Area, taken: Set<string>): Point {
     if (taken.has(cell)) continue;
     const degrees = (cells: number): number => Number(((cells + random.between(-0.1, 0.1)) * CELL_DEGREES).toFixed(6));
     const spot = { lat: degrees(row!), lng: degrees(column!) };
+    if (!isInland(spot)) continue;
     if (tries < TRIES_BEFORE_CROSSING_BORDERS && nearestPlace(rivals, spot) !== area) continue;
     taken.add(cell);
     return spot;
