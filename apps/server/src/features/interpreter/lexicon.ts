@@ -3,7 +3,7 @@ import type { Meaning, Span } from './token';
 const PIECE = new RegExp(
   [
     // A Thai consonant with its vowels and marks. No word begins or ends inside one.
-    String.raw`[เ-ไ]*[ก-ฮ][\u{e30}-\u{e3a}\u{e45}\u{e47}-\u{e4e}]*`,
+    String.raw`[เ-ไ]*[ก-ฮ][\p{M}ะาำๅ]*`,
     String.raw`\d{1,3}(?:,\d{3})+(?:\.\d+)?(?!\d)`,
     String.raw`\d{1,3}(?:\.\d{3}){2,}|\d{1,3}(?: \d{3})? 000\b|\d+,\d\d?(?= ?(?:[mk]|ล้าน))|\d+(?:\.\d+)?`,
     String.raw`(?<![a-z])m2(?![\d.,]|\s?b)|(?:(?![ก-๎])[\p{L}\p{M}]|(?<=[a-z])['’](?=[a-z]))+`,
