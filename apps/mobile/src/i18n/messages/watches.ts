@@ -5,5 +5,5 @@ export const watches = defineMessages({
     absent: 'Watches are not available yet',
     meanwhile: 'Sort a search by newest to see what has just been listed.',
   },
-  th: { absent: 'ยังไม่เปิดให้ติดตามการค้นหา', meanwhile: 'เรียงผลการค้นหาจากใหม่ที่สุด เพื่อดูประกาศที่เพิ่งลง' },
+  th: { absent: 'ยังไม่เปิดให้ติดตามการค้นหา', meanwhile: 'เรียงผลจากใหม่ล่าสุดเพื่อดูประกาศใหม่' },
 });
