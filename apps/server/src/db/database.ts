@@ -17,6 +17,8 @@ export interface Store {
   pool: pg.Pool;
   embedded: boolean;
   exclusively: Exclusively;
+  /** The whole embedded store at one moment. Null on PostgreSQL, which has tools of its own. */
+  dump: (() => Promise<Blob>) | null;
   close: () => Promise<void>;
 }
 
@@ -37,6 +39,13 @@ export async function openStore(location: StoreLocation, log: Logger): Promise<S
 
   const db = drizzle(pool, { casing: 'snake_case' });
   const exclusively = embedded ? withinProcess() : acrossProcesses(pool);
+  const dump =
+    embedded &&
+    (async (): Promise<Blob> => {
+      // Whoever holds the only connection knows that no transaction is half done.
+      const client = await pool.connect();
+      return embedded.dump().finally(() => client.release());
+    });
   const close = async (): Promise<void> => {
     await pool.end();
     await embedded?.stop();
@@ -48,5 +57,5 @@ export async function openStore(location: StoreLocation, log: Logger): Promise<S
     const { message, code } = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
     throw new OperatorError(`Could not open the database: ${message || code}`, { cause: error });
   }
-  return { db, pool, embedded: embedded !== null, exclusively, close };
+  return { db, pool, embedded: embedded !== null, exclusively, dump, close };
 }

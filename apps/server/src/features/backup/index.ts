@@ -1,3 +1,2 @@
-import type { Task } from '../../task';
-
-export const backUp: Task<{ file: string }, null> = async () => null;
+export { backUp } from './back-up';
+export { restoreStore } from './restore';
