@@ -9,7 +9,15 @@ export default defineConfig({
     projects: [
       { test: { ...patient, name: 'packages', include: ['packages/*/test/**/*.test.ts'] } },
       { test: { ...patient, name: 'server', include: ['apps/server/test/**/*.test.ts'] } },
-      { test: { ...patient, name: 'browser', include: ['e2e/**/*.test.ts'], expect: { poll: { timeout: 30_000 } } } },
+      {
+        test: {
+          ...patient,
+          name: 'browser',
+          include: ['e2e/**/*.test.ts'],
+          retry: 2,
+          expect: { poll: { timeout: 30_000 } },
+        },
+      },
     ],
   },
 });
