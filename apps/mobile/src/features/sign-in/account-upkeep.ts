@@ -4,6 +4,8 @@ import { currentLanguageChoice, useLanguageChoice } from '@/i18n';
 import { useOnline } from '@/lib';
 import { useForeground, useMemberConnection, useSocketConnect, useSocketEvent } from '@/socket';
 
+const SIGN_OUT_RETRY_MS = 10_000;
+
 // What fails here is tried again at the next connection or return to the app.
 const untilNextTime = (): void => {};
 
@@ -25,6 +27,10 @@ export function useAccountUpkeep(): void {
     if (online) sendLanguage();
   }, [member?.id, member?.language, choice, online]);
   useEffect(() => {
-    if (online) void finishSignOut();
+    if (!online) return;
+    void finishSignOut();
+    // The first call after the network returns can still fail.
+    const timer = setInterval(() => void finishSignOut(), SIGN_OUT_RETRY_MS);
+    return () => clearInterval(timer);
   }, [online]);
 }
