@@ -47,17 +47,15 @@ export async function seedListings(services, homes) {
         .insert(adverts)
         .values(batch.map((home) => ({ ...home, sourceId: portals.find((each) => each.portal === home.portal).id })))
         .returning({ id: adverts.id });
-      await tx
-        .insert(listings)
-        .values(
-          batch.map(({ listingId, firstSeenAt }, index) => ({
-            id: listingId,
-            advertId: stored[index].id,
-            firstSeenAt,
-            newAt: firstSeenAt,
-            revision,
-          })),
-        );
+      await tx.insert(listings).values(
+        batch.map(({ listingId, firstSeenAt }, index) => ({
+          id: listingId,
+          advertId: stored[index].id,
+          firstSeenAt,
+          newAt: firstSeenAt,
+          revision,
+        })),
+      );
       await tx
         .insert(listingHistory)
         .values(batch.map((home) => ({ ...home, kind: 'seen', at: home.firstSeenAt, revision })));
