@@ -232,6 +232,43 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+CREATE TABLE "match_rounds" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "match_rounds_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"revision" bigint NOT NULL,
+	"matched_at" timestamp (3) with time zone NOT NULL,
+	"finished" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "round_listings" (
+	"round_id" integer NOT NULL,
+	"position" integer NOT NULL,
+	"listing_id" uuid NOT NULL,
+	CONSTRAINT "round_listings_round_id_position_pk" PRIMARY KEY("round_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "watch_matches" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"watch_id" uuid NOT NULL,
+	"round_id" integer NOT NULL,
+	"positions" "bytea" NOT NULL,
+	"count" integer NOT NULL,
+	"alert_due" boolean NOT NULL,
+	CONSTRAINT "watch_matches_watch_id_round_id_pk" PRIMARY KEY("watch_id","round_id")
+);
+--> statement-breakpoint
+CREATE TABLE "watches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"filters" jsonb NOT NULL,
+	"notify" boolean NOT NULL,
+	"active" boolean NOT NULL,
+	"since_revision" bigint NOT NULL,
+	"viewed_round_id" integer DEFAULT 0 NOT NULL,
+	"last_viewed_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_thread_id_chat_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."chat_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -243,6 +280,8 @@ ALTER TABLE "heart_taps" ADD CONSTRAINT "heart_taps_listing_id_listings_id_fk" F
 ALTER TABLE "saved_listings" ADD CONSTRAINT "saved_listings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_listings" ADD CONSTRAINT "saved_listings_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_revisions" ADD CONSTRAINT "saved_revisions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_matches" ADD CONSTRAINT "watch_matches_watch_id_watches_id_fk" FOREIGN KEY ("watch_id") REFERENCES "public"."watches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watches" ADD CONSTRAINT "watches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_push_token_index" ON "users" USING btree ("push_token");--> statement-breakpoint
@@ -265,4 +304,5 @@ CREATE INDEX "source_reads_at_index" ON "source_reads" USING btree ("at");--> st
 CREATE INDEX "link_checks_held" ON "link_checks" USING btree ("advert_id") WHERE held_at is not null;--> statement-breakpoint
 CREATE INDEX "photos_content_index" ON "photos" USING btree ("content");--> statement-breakpoint
 CREATE INDEX "pulse_snapshots_week_start_index" ON "pulse_snapshots" USING btree ("week_start");--> statement-breakpoint
-CREATE INDEX "saved_listings_listing_id_index" ON "saved_listings" USING btree ("listing_id");
+CREATE INDEX "saved_listings_listing_id_index" ON "saved_listings" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "watches_user_id_index" ON "watches" USING btree ("user_id");

@@ -1,7 +1,5 @@
-import { bigserial, customType, pgTable } from 'drizzle-orm/pg-core';
-import { moment } from './columns';
-
-const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+import { bigserial, pgTable } from 'drizzle-orm/pg-core';
+import { bytes, moment } from './columns';
 
 /** Where Socket.IO's adapter leaves, for half a minute, a message too long for NOTIFY. */
 export const socketAttachments = pgTable('socket_io_attachments', {

@@ -1,11 +1,13 @@
-import { facetValue, type Conditions, type Facet, type FacetValue } from '@haabaan/core/filter-rule';
+import { facetValue, type Conditions, type Facet, type FacetValue, type Filterable } from '@haabaan/core/filter-rule';
 import { FACILITIES } from '@haabaan/core/vocabulary';
 import { breathe, eachGently } from '../../breathe';
 import { addBit, emptyBitset, intersect, setRange, unite, type Bitset } from './bitset';
-import type { Entry } from './entry';
 import { countLeading } from './sorted';
 
 const FACETS: Facet[] = ['deal', 'type', 'city', 'area', 'bedrooms', ...FACILITIES];
+
+/** `price` is the comparable one. */
+export type Priced = Filterable & { price: number };
 
 /** A common value's listings are a bitset and a rare one's a list, so memory stays linear however many areas exist. */
 interface Holders {
@@ -13,7 +15,7 @@ interface Holders {
   positions: Bitset | number[];
 }
 
-async function holdersOf(byPrice: readonly Entry[], facet: Facet): Promise<Holders[]> {
+async function holdersOf(byPrice: readonly Priced[], facet: Facet): Promise<Holders[]> {
   const holders = new Map<FacetValue, Holders>();
   const common = byPrice.length / 256;
   await eachGently(byPrice, (entry, position) => {
@@ -35,14 +37,14 @@ export class FacetIndex {
   private readonly accepted: Bitset;
 
   private constructor(
-    private readonly byPrice: readonly Entry[],
+    private readonly byPrice: readonly Priced[],
     private readonly holders: Map<Facet, Holders[]>,
   ) {
     this.matches = emptyBitset(byPrice.length);
     this.accepted = emptyBitset(byPrice.length);
   }
 
-  static async build(byPrice: readonly Entry[]): Promise<FacetIndex> {
+  static async build(byPrice: readonly Priced[]): Promise<FacetIndex> {
     const holders = new Map<Facet, Holders[]>();
     for (const facet of FACETS) holders.set(facet, await holdersOf(byPrice, facet));
     return new FacetIndex(byPrice, holders);

@@ -1,9 +1,13 @@
 import type { Feature } from '../../feature';
-import type { Services } from '../../services';
+import { hearOtherProcesses } from './announce';
+import { alertRoutes, watchRoutes } from './routes';
 
-export const watchesFeature: Feature = {};
+export { matchWatches } from './match';
 
-/** Matches the listings first seen since the last call against watches, and raises their alerts. */
-export async function matchWatches(_services: Services): Promise<{ matches: number; alerts: number }> {
-  return { matches: 0, alerts: 0 };
-}
+export const watchesFeature: Feature = {
+  routes: (api, services) => {
+    watchRoutes(api, services);
+    alertRoutes(api, services);
+    hearOtherProcesses(services);
+  },
+};
