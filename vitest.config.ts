@@ -14,7 +14,6 @@ export default defineConfig({
           ...patient,
           name: 'browser',
           include: ['e2e/**/*.test.ts'],
-          retry: 2,
           expect: { poll: { timeout: 30_000 } },
         },
       },

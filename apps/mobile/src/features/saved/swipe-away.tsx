@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radii } from '@/theme';
 import { Icon } from '@/ui';
+import { useOwnTouches } from './own-touches';
 
 const FAR_ENOUGH = 110;
 /** How far ahead a flick is followed, in seconds. */
@@ -20,6 +21,8 @@ interface Props extends PropsWithChildren {
 export function SwipeAway({ testID, onSwiped, children }: Props): ReactElement {
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
+  const dragging = useSharedValue(false);
+  const ownTouches = useOwnTouches(dragging);
   const front = useAnimatedStyle(() => ({ transform: [{ translateX: offset.value }] }));
   const behind = useAnimatedStyle(() => ({ opacity: Math.min(1, -offset.value / FAR_ENOUGH) }));
 
@@ -27,10 +30,14 @@ export function SwipeAway({ testID, onSwiped, children }: Props): ReactElement {
     .withTestId(testID)
     .activeOffsetX(-12)
     .failOffsetY([-12, 12])
+    .onStart(() => {
+      dragging.value = true;
+    })
     .onUpdate(({ translationX, pointerType }) => {
       if (pointerType !== PointerType.MOUSE) offset.value = Math.min(0, translationX);
     })
     .onEnd(({ velocityX }, completed) => {
+      dragging.value = false;
       const gone = completed && offset.value < -FAR_ENOUGH / 3 && offset.value + velocityX * FLICK < -FAR_ENOUGH;
       offset.value = withTiming(gone ? -width : 0, GLIDE, () => {
         if (gone) scheduleOnRN(onSwiped);
@@ -45,7 +52,11 @@ export function SwipeAway({ testID, onSwiped, children }: Props): ReactElement {
             <Icon name="heart-dislike-outline" size={28} />
           </View>
         </Animated.View>
-        <Animated.View style={[{ flexGrow: 1 }, front]}>{children}</Animated.View>
+        <Animated.View style={[{ flexGrow: 1 }, front]}>
+          <View ref={ownTouches} className="grow">
+            {children}
+          </View>
+        </Animated.View>
       </View>
     </GestureDetector>
   );
