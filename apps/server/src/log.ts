@@ -1,28 +1,32 @@
-import { DrizzleQueryError } from 'drizzle-orm';
-import { destination, pino, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
+import { isOutage } from './db/outage';
+import { describeError } from './describe-error';
 
-/** Keeps what locates a fault. A failed query's parameters and a database's details can hold tokens or chat text. */
-export function describeError(error: unknown): Record<string, unknown> {
-  if (error instanceof DrizzleQueryError)
-    return { query: error.query.slice(0, 300), cause: describeError(error.cause) };
-  if (!(error instanceof Error)) return { type: typeof error };
-  const { name, message, stack, cause, code } = error as NodeJS.ErrnoException;
-  return { type: name, code, message, stack, cause: cause === undefined ? undefined : describeError(cause) };
-}
+const OUTAGE_QUIET_MS = 30_000;
 
 /** Logs go to standard error, which leaves standard output to a command's result. */
-export function createLog(level: string): Logger {
+export function createLog(level: string, output: DestinationStream = destination(2)): Logger {
+  const quietUntil = new Map<unknown, number>();
   return pino(
     {
       level,
       serializers: { err: describeError },
-      // Without a message of its own, pino would print the error's, parameters and all.
       hooks: {
         logMethod(args, method) {
-          method.apply(this, typeof args[0] === 'string' || args[1] ? args : [args[0], 'Failed']);
+          const [subject, words] = args as unknown[];
+          if (typeof subject === 'string') return method.apply(this, args);
+          const err = subject instanceof Error ? subject : (subject as { err?: unknown } | null)?.err;
+          // An outage fails thousands of requests in the same way.
+          if (isOutage(err)) {
+            if (performance.now() < (quietUntil.get(words) ?? 0)) return;
+            quietUntil.set(words, performance.now() + OUTAGE_QUIET_MS);
+          }
+          // Pino and Fastify would print the error's own message, parameters and all.
+          const ownWords = words && words !== (err as Error | undefined)?.message;
+          method.apply(this, ownWords ? args : [subject, 'Failed']);
         },
       },
     },
-    destination(2),
+    output,
   );
 }

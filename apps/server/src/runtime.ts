@@ -8,8 +8,13 @@ import type { Services } from './services';
 import type { Settings } from './settings';
 import { loadSigningKey } from './signing-key';
 
+/** A connection that has not shown a valid token by then is closed. */
+const SOCKET_SIGN_IN_MS = 10_000;
+
 export interface Runtime {
   services: Services;
+  /** For scheduled jobs and commands, which must stop writing if they lose a lock. */
+  forJobs: Services;
   readModel: ReadModel;
   /** Tells long work to stop, and waits for what runs in the background. */
   drain: () => Promise<void>;
@@ -24,13 +29,13 @@ export async function openRuntime(
 ): Promise<Runtime> {
   const log = createLog(settings.logLevel);
   const signingKey = await loadSigningKey(settings);
-  const { close: closeStore, ...store } = await openStore(location, log);
-  const readModel = new ReadModel(store.db);
-  const io = new Server();
-  const stopSharing = store.embedded ? undefined : shareSockets(io, store.pool, log);
-
   const stop = new AbortController();
   setMaxListeners(0, stop.signal);
+  const { close: closeStore, lockedDb, ...store } = await openStore(location, log, stop.signal);
+  const readModel = new ReadModel(store.db);
+  const io = new Server({ connectTimeout: SOCKET_SIGN_IN_MS });
+  const stopSharing = store.embedded ? undefined : shareSockets(io, store.pool, log);
+
   const running = new Set<Promise<unknown>>();
   const inBackground: Services['inBackground'] = (what, work) => {
     if (stop.signal.aborted) return;
@@ -44,8 +49,20 @@ export async function openRuntime(
     await Promise.all(running);
   };
 
+  const services = {
+    ...store,
+    settings,
+    log,
+    now,
+    signingKey,
+    search: readModel,
+    io,
+    stopping: stop.signal,
+    inBackground,
+  };
   return {
-    services: { ...store, settings, log, now, signingKey, search: readModel, io, stopping: stop.signal, inBackground },
+    services,
+    forJobs: { ...services, db: lockedDb },
     readModel,
     drain,
     close: async () => {

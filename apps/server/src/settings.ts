@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { isIP } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { join, resolve } from 'node:path';
 import { commaList } from '@haabaan/core/filter-query';
@@ -7,12 +8,32 @@ import { OperatorError } from './operator-error';
 
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 const list = commaList(z.array(z.string())).default([]);
+const wholeNumber = (most: number): z.ZodCoercedNumber => {
+  const error = `must be a whole number from 0 to ${most}`;
+  return z.coerce.number({ error }).int({ error, abort: true }).min(0, error).max(most, error);
+};
+
+const isOrigin = (address: string): boolean =>
+  !URL.canParse(address) || new URL(address).href === `${new URL(address).origin}/`;
+const isHost = (host: string): boolean => /^[\w.:-]+$/.test(host) && URL.canParse(`http://${inUrl(host)}`);
+const inUrl = (host: string): string => (host.includes(':') ? `[${host}]` : host);
+
+function isNetwork(text: string): boolean {
+  const [, address = '', bits] = /^([\da-f.:]+)(?:\/([1-9]\d*))?$/i.exec(text) ?? [];
+  return isIP(address) !== 0 && Number(bits ?? 0) <= (isIP(address) === 4 ? 32 : 128);
+}
+
+/** Where a reverse proxy stands, unless the operator says otherwise. Nobody on the internet has these addresses. */
+const PRIVATE_NETWORKS = ['127.0.0.0/8', '10.0.0.0/8', '172.16.0.0/12', '192.168.0.0/16', '::1', 'fc00::/7'];
+const proxy = z
+  .string()
+  .refine((text) => text === 'none' || isNetwork(text), 'must be addresses or networks such as 10.0.0.0/8, or none');
 
 const environmentSchema = z.object({
   NODE_ENV: z.string().optional(),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-  HOST: z.string().optional(),
-  PUBLIC_URL: webAddress.optional(),
+  PORT: wholeNumber(65_535).default(4000),
+  HOST: z.string().refine(isHost, 'must be an address or a host name, with no port').optional(),
+  PUBLIC_URL: webAddress.refine(isOrigin, 'must have no path, as in https://homes.example').optional(),
   DATA_DIR: z.string().default('./data'),
   DATABASE_URL: z
     .string()
@@ -26,11 +47,14 @@ const environmentSchema = z.object({
   MODEL_NAME: z.string().optional(),
   MAP_TILE_URL: z
     .string()
-    .regex(/^https?:\/\/.*\{z\}/, 'must be a tile template such as https://tiles.example/{z}/{x}/{y}.png')
+    .regex(
+      /^https?:\/\/[\w.{}:[\]-]+\/\S*\{z\}\S*$/,
+      'must be a tile template such as https://tiles.example/{z}/{x}/{y}.png',
+    )
     .optional(),
-  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(0).default(3000),
-  TRUSTED_PROXIES: list,
-  LINK_CHECKS_PER_DAY: z.coerce.number().int().min(0).default(20_000),
+  RATE_LIMIT_PER_MINUTE: wholeNumber(1e9).default(3000),
+  TRUSTED_PROXIES: commaList(z.array(proxy)).default(PRIVATE_NETWORKS),
+  LINK_CHECKS_PER_DAY: wholeNumber(1e9).default(20_000),
   APPLE_APP_IDS: list,
   ANDROID_APP_ID: z.string().default('app.haabaan'),
   ANDROID_CERT_FINGERPRINTS: list,
@@ -70,14 +94,14 @@ function isLoopback(host: string): boolean {
 
 /** The address by which people reach a server that listens on `host`. */
 function reachableHost(host: string): string {
-  if (host !== '0.0.0.0' && host !== '::') return host.includes(':') ? `[${host}]` : host;
+  if (host !== '0.0.0.0' && host !== '::') return inUrl(host);
   const addresses = Object.values(networkInterfaces()).flat();
   return addresses.find((each) => each?.family === 'IPv4' && !each.internal)?.address ?? '127.0.0.1';
 }
 
 export function readSettings(environment: Record<string, string | undefined>, { lan = false } = {}): Settings {
   const parsed = environmentSchema.safeParse(
-    Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim())),
+    Object.fromEntries(Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined])),
   );
   if (!parsed.success) {
     const faults = parsed.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`);
@@ -106,7 +130,7 @@ export function readSettings(environment: Record<string, string | undefined>, { 
     modelName: env.MODEL_NAME ?? null,
     mapTileUrl: env.MAP_TILE_URL ?? null,
     rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,
-    trustedProxies: env.TRUSTED_PROXIES,
+    trustedProxies: env.TRUSTED_PROXIES.filter((text) => text !== 'none'),
     linkChecksPerDay: env.LINK_CHECKS_PER_DAY,
     appleAppIds: env.APPLE_APP_IDS,
     androidAppId: env.ANDROID_APP_ID,
@@ -129,4 +153,12 @@ export function requireProductionSettings(settings: Settings): void {
     `This is a production start (NODE_ENV=production, or HOST or PUBLIC_URL beyond loopback), so it needs:\n  ${missing.join('\n  ')}\n` +
       'To try Haabaan from a phone on your own network, use --lan instead.',
   );
+}
+
+/** What is probably a mistake, but no reason not to serve. */
+export function lesserFaults({ production, googleClientIds, sourcesFile }: Settings): string[] {
+  return [
+    production && googleClientIds.length === 0 && 'GOOGLE_CLIENT_IDS is not set, so nobody can sign in.',
+    sourcesFile !== null && !existsSync(sourcesFile) && `There is no ${sourcesFile}, so runs will fail.`,
+  ].filter((fault) => fault !== false);
 }

@@ -1,6 +1,5 @@
 import { resolve } from 'node:path';
 import type { Command } from 'commander';
-import { restoreStore } from '../features/backup';
 import { OperatorError } from '../operator-error';
 import { readSettings, type Settings } from '../settings';
 import { ownStore, storeFolder } from './ownership';
@@ -22,6 +21,7 @@ async function backup(given: string): Promise<void> {
 
 async function restore(file: string): Promise<void> {
   const settings = embeddedSettings();
+  const { restoreStore } = await import('../features/backup');
   const claim = await ownStore(settings, async (owner) => owner.destroy());
   if ('answer' in claim)
     throw new OperatorError('A server or another haabaan command has the store open. Stop it, then restore.');

@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { OperatorError } from '../operator-error';
 import type { Progress, ReportProgress } from '../task';
+import { failureText } from './failure-text';
 
 export interface TaskCall {
   name: string;
@@ -36,7 +37,7 @@ export async function openControlSocket(dataDir: string): Promise<ControlSocket>
       if (!runner) send({ busy: true });
       await runner?.(JSON.parse(line) as TaskCall, (progress) => send({ progress })).then(
         (output) => send({ output: output ?? null }),
-        (error: Error) => send({ failure: error.message }),
+        (error: unknown) => send({ failure: failureText(error) }),
       );
       break;
     }

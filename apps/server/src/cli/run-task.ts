@@ -1,9 +1,8 @@
-import { openRuntime } from '../runtime';
 import type { Settings } from '../settings';
 import { delegate } from './control-socket';
 import { ownStore } from './ownership';
 import { withProgress } from './progress-bar';
-import { taskRunner, type TaskName, type TASKS } from './tasks';
+import type { TaskName, TASKS } from './tasks';
 
 type Input<Name extends TaskName> = Parameters<(typeof TASKS)[Name]>[1];
 type Output<Name extends TaskName> = Awaited<ReturnType<(typeof TASKS)[Name]>>;
@@ -23,8 +22,10 @@ export function runTask<Name extends TaskName>(
     });
     if ('answer' in claim) return claim.answer.output;
     try {
+      // Loaded only now, since a command that a server answers needs none of it.
+      const [{ openRuntime }, { taskRunner }] = await Promise.all([import('../runtime'), import('./tasks')]);
       const runtime = await openRuntime(settings, claim.ownership.location);
-      return await taskRunner(runtime.services)({ name, input }, report).finally(runtime.close);
+      return await taskRunner(runtime.forJobs)({ name, input }, report).finally(runtime.close);
     } finally {
       await claim.ownership.release();
     }

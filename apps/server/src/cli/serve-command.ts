@@ -1,70 +1,4 @@
-import type { AddressInfo } from 'node:net';
 import type { Command } from 'commander';
-import type { FastifyInstance } from 'fastify';
-import { createApplication } from '../application';
-import type { Feature } from '../feature';
-import { prepareSampleMarket, sampleMarketFeature } from '../features/sample-market';
-import { Refusal } from '../http/refusal';
-import { startSchedule } from '../jobs/schedule';
-import { OperatorError } from '../operator-error';
-import { openRuntime } from '../runtime';
-import { readSettings, requireProductionSettings, type Settings } from '../settings';
-import { ownStore } from './ownership';
-import { withProgress } from './progress-bar';
-import { taskRunner } from './tasks';
-
-async function listen(app: FastifyInstance, settings: Settings): Promise<void> {
-  await app.listen({ port: settings.port, host: settings.host }).catch((error: NodeJS.ErrnoException) => {
-    const reason = error.code === 'EADDRINUSE' ? 'the port is in use' : error.message;
-    throw new OperatorError(`Could not listen on ${settings.host}:${settings.port}: ${reason}. Set PORT or HOST.`);
-  });
-  settings.port = (app.server.address() as AddressInfo).port;
-  settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${settings.port}`);
-}
-
-async function serve({ jobs, lan }: { jobs: boolean; lan?: boolean }): Promise<void> {
-  const settings = readSettings(process.env, { lan });
-  requireProductionSettings(settings);
-  const claim = await ownStore(settings, async (owner) => owner.destroy());
-  if ('answer' in claim)
-    throw new OperatorError(`Another haabaan process is using ${settings.dataDir}. Stop it or let it finish.`);
-
-  const closers: (() => Promise<unknown>)[] = [claim.ownership.release];
-  try {
-    const runtime = await openRuntime(settings, claim.ownership.location);
-    const { services } = runtime;
-    closers.push(runtime.close);
-    const stopped = new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
-    void stopped.then(runtime.drain);
-
-    const sampleMarket = settings.sourcesFile === null;
-    let ready = !sampleMarket;
-    const notYetReady: Feature = {
-      routes: (api) =>
-        void api.addHook('onRequest', async () => {
-          if (!ready) throw new Refusal(503, 'starting', 'The sample market is still loading.');
-        }),
-    };
-    const app = await createApplication(runtime, sampleMarket ? [notYetReady, sampleMarketFeature] : []);
-    closers.push(() => app.close());
-    await listen(app, settings);
-    if (sampleMarket) {
-      await withProgress((report) => prepareSampleMarket(services, report)).catch((error: unknown) => {
-        if (!services.stopping.aborted) throw error;
-      });
-    }
-    if (services.stopping.aborted) return;
-    ready = true;
-
-    claim.ownership.accept(taskRunner(services));
-    if (jobs) closers.push(await startSchedule(services));
-    console.log(`Haabaan is at ${settings.publicUrl}${sampleMarket ? ' with sample data' : ''}`);
-    await stopped;
-    claim.ownership.accept(null);
-  } finally {
-    for (const close of closers.reverse()) await close();
-  }
-}
 
 export function addServeCommand(program: Command): void {
   program
@@ -72,5 +6,5 @@ export function addServeCommand(program: Command): void {
     .description('serve the API, the website, sockets and scheduled jobs')
     .option('--no-jobs', 'schedule and catch up nothing')
     .option('--lan', 'let a phone on the same network in')
-    .action(serve);
+    .action(async (options) => (await import('./serve')).serve(options));
 }

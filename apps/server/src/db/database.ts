@@ -1,11 +1,11 @@
-import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../operator-error';
-import { MIGRATIONS_DIR } from '../paths';
 import { startEmbeddedStore } from './embedded-store';
 import { acrossProcesses, withinProcess, type Exclusively } from './exclusive';
+import { bringUpToDate } from './format';
+import { databaseOn } from './on-pool';
 
 export type Database = NodePgDatabase;
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -28,17 +28,27 @@ export type StoreLocation = { url: string } | { dir: string } | 'memory';
 // Prices, counts and ids all stay far below 2⁵³.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-/** Opens the store and brings it up to the current format. */
-export async function openStore(location: StoreLocation, log: Logger): Promise<Store> {
+/** Probes find a database that vanished without closing its connections, and keep a firewall from dropping idle ones. */
+const ON_POSTGRES = { max: 20, connectionTimeoutMillis: 5000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
+
+/**
+ * Opens the store and brings it up to the current format.
+ * `lockedDb` is for jobs: it refuses queries once one of them has lost its lock, so that two servers never run one job.
+ */
+export async function openStore(
+  location: StoreLocation,
+  log: Logger,
+  stopping?: AbortSignal,
+): Promise<Store & { lockedDb: Database }> {
   const { url, dir }: { url?: string; dir?: string } = location === 'memory' ? {} : location;
   const embedded = url ? null : await startEmbeddedStore(dir);
-  const pool = new pg.Pool(embedded?.connection ?? { connectionString: url, max: 20, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool(embedded?.connection ?? { ...ON_POSTGRES, connectionString: url });
   // A lost connection fails its query and is replaced. Unheard, the event would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'Lost a database connection')));
 
-  const db = drizzle(pool, { casing: 'snake_case' });
-  const exclusively = embedded ? withinProcess() : acrossProcesses(pool);
+  const db = databaseOn(pool);
+  const { exclusively, requireHeld } = embedded ? withinProcess() : acrossProcesses(pool, stopping);
   const dump =
     embedded &&
     (async (): Promise<Blob> => {
@@ -51,11 +61,12 @@ export async function openStore(location: StoreLocation, log: Logger): Promise<S
     await embedded?.stop();
   };
   try {
-    await exclusively('migrate', () => migrate(db, { migrationsFolder: MIGRATIONS_DIR }));
+    await exclusively('migrate', () => bringUpToDate(db, pool));
   } catch (error) {
     await close();
     const { message, code } = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
-    throw new OperatorError(`Could not open the database: ${message || code}`, { cause: error });
+    const which = dir ? `the store in ${dir}` : 'the database';
+    throw new OperatorError(`Could not open ${which}: ${message || code}`, { cause: error });
   }
-  return { db, pool, embedded: embedded !== null, exclusively, dump, close };
+  return { db, lockedDb: databaseOn(pool, requireHeld), pool, embedded: embedded !== null, exclusively, dump, close };
 }

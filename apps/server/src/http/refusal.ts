@@ -1,5 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isOutage } from '../db/outage';
 
 /** Thrown to answer `{ code, message, ...details }` with a 4xx status. */
 export class Refusal extends Error {
@@ -21,6 +22,10 @@ export function answerError(error: FastifyError | Refusal, request: FastifyReque
   } else if (status < 500) {
     const code = status === 400 ? 'invalid' : (STATUS_CODES[status] ?? 'invalid').toLowerCase().replaceAll(' ', '_');
     reply.status(status).send({ code, message: error.message });
+  } else if (isOutage(error)) {
+    request.log.warn({ err: error }, 'Requests are failing for want of the database');
+    reply.status(503).header('retry-after', 5);
+    reply.send({ code: 'unavailable', message: 'The server cannot reach its database. Try again shortly.' });
   } else {
     request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
     reply.status(500).send({ code: 'server_error', message: 'The server could not answer. Try again.' });

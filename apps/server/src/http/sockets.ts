@@ -11,8 +11,10 @@ function limitMessageRate(socket: MemberSocket): void {
   let [windowEnds, count] = [0, 0];
   socket.use((_, next) => {
     if (performance.now() > windowEnds) [windowEnds, count] = [performance.now() + 60_000, 0];
-    if (++count > MAX_SOCKET_MESSAGES_PER_MINUTE) socket.disconnect(true);
-    else next();
+    if (++count <= MAX_SOCKET_MESSAGES_PER_MINUTE) return next();
+    const message = `A socket may send ${MAX_SOCKET_MESSAGES_PER_MINUTE} messages a minute.`;
+    socket.emit('refused', { code: 'rate_limited', message });
+    socket.disconnect(true);
   });
 }
 

@@ -1,4 +1,5 @@
 import PgBoss from 'pg-boss';
+import { despiteOutages } from '../db/outage';
 import type { Services } from '../services';
 import { DAILY_RUN_HOUR, runIfDue } from './daily-run';
 
@@ -17,7 +18,9 @@ export async function startSchedule(services: Services): Promise<() => Promise<v
   const start = (): void => {
     if (running) return;
     running = true;
-    services.inBackground('the daily run', () => runIfDue(services).finally(() => (running = false)));
+    services.inBackground('the daily run', () =>
+      despiteOutages(services, () => runIfDue(services)).finally(() => (running = false)),
+    );
   };
 
   // Servers that start together would otherwise race to create the same tables.

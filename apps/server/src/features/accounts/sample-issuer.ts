@@ -15,7 +15,8 @@ export function offersSampleAccounts(settings: Settings, { hostname, headers }: 
   if (settings.production || settings.googleClientIds.length > 0) return false;
   // A proxy or a public name in front of a loopback server would let the world in.
   const direct = hostname === 'localhost' || isIP(hostname.replace(/^\[|\]$/g, '')) !== 0;
-  return settings.lan || (direct && !headers['x-forwarded-for'] && !headers.forwarded);
+  const forwarded = headers['x-forwarded-for'] ?? headers['x-forwarded-host'] ?? headers.forwarded;
+  return settings.lan || (direct && forwarded === undefined);
 }
 
 /** Apart from the session key, so that neither kind of token passes for the other. */

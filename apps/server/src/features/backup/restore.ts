@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 import pg from 'pg';
 import { startEmbeddedStore } from '../../db/embedded-store';
+import { requireKnownFormat } from '../../db/format';
 import { OperatorError } from '../../operator-error';
 
 /** Unpacks a backup into an empty folder, and fails unless a Haabaan store then opens there. */
@@ -13,6 +14,7 @@ async function unpack(archive: Buffer, folder: string): Promise<void> {
   const pool = new pg.Pool(store.connection);
   try {
     await pool.query('select count(*) from listings');
+    await requireKnownFormat(pool);
   } finally {
     await pool.end();
     await store.stop();
