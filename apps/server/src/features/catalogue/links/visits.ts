@@ -23,13 +23,13 @@ export const LINK_COLUMNS = sql`
 export const WORTH_VISITING = sql`
   a.url is not null and (a.inactive_at is null or (a.inactive_reason = 'dead_link' and a.standing = 'listed'))`;
 
-const checkers = new WeakMap<Services, LinkChecker>();
+const checkers = new WeakMap<AbortSignal, LinkChecker>();
 
 /** One checker for a process, so that runs and people together keep to each host's rate. */
 export function sharedChecker(services: Services): LinkChecker {
-  if (!checkers.has(services))
-    checkers.set(services, createLinkChecker({ signal: services.stopping, now: services.now }));
-  return checkers.get(services)!;
+  if (!checkers.has(services.stopping))
+    checkers.set(services.stopping, createLinkChecker({ signal: services.stopping, now: services.now }));
+  return checkers.get(services.stopping)!;
 }
 
 type Judged = Link & { verdict: LinkVerdict; dies: boolean };
