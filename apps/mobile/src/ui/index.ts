@@ -2,6 +2,7 @@ export * from './button';
 export * from './chip';
 export * from './confirm';
 export * from './field';
+export * from './gestures';
 export * from './icon';
 export * from './pass-through';
 export * from './photo';

@@ -1,12 +1,11 @@
-import { useEffect, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
-import ActionSheet, { ScrollView as SheetScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
-import { useReducedMotion } from 'react-native-reanimated';
+import type { ElementType, PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 import { useT } from '@/i18n';
 import { useDesktop } from '@/lib';
-import { colors, metrics, radii, VEIL_OPACITY } from '@/theme';
+import { metrics } from '@/theme';
 import { IconButton } from './button';
 import { Dialog } from './dialog';
+import { useGestureParts } from './gestures';
 import { Text } from './text';
 
 interface Props extends PropsWithChildren {
@@ -18,10 +17,9 @@ interface Props extends PropsWithChildren {
   footer?: ReactNode;
 }
 
-function Panel({ title, onClose, footer, children }: Props): ReactElement {
+function Panel({ title, onClose, footer, children, Scroller }: Props & { Scroller: ElementType }): ReactElement {
   const t = useT();
   const desktop = useDesktop();
-  const Scroller = desktop ? ScrollView : SheetScrollView;
   const margin = desktop ? 24 : metrics.margin;
   // The library's modal takes no label, so on the website it is named from inside.
   const nameDialog = (node: View | null): void => {
@@ -55,46 +53,20 @@ function Panel({ title, onClose, footer, children }: Props): ReactElement {
   );
 }
 
-function BottomSheet(props: Props): ReactElement {
-  const { open } = props;
-  // The library's drag handler keeps the callbacks of its first render.
-  const latest = useRef(props);
-  useEffect(() => void (latest.current = props));
-  const sheet = useRef<ActionSheetRef>(null);
-  const { height } = useWindowDimensions();
-  const calm = useReducedMotion();
-  useEffect(() => {
-    if (open) sheet.current?.show();
-    else if (sheet.current?.isOpen()) sheet.current.hide();
-  }, [open]);
-  return (
-    <ActionSheet
-      ref={sheet}
-      gestureEnabled
-      animated={!calm}
-      defaultOverlayOpacity={VEIL_OPACITY}
-      onBeforeClose={() => latest.current.open && latest.current.onClose()}
-      backdropProps={{ tabIndex: -1, accessible: false }}
-      indicatorStyle={{ width: 36, height: 4, marginTop: 8, backgroundColor: colors.outline }}
-      containerStyle={{
-        backgroundColor: colors.card,
-        borderTopLeftRadius: radii.sheet,
-        borderTopRightRadius: radii.sheet,
-      }}
-    >
-      <View className="shrink" style={{ maxHeight: height * 0.88 }}>
-        <Panel {...props} />
-      </View>
-    </ActionSheet>
-  );
-}
-
-/** A bottom sheet on a phone, and a centred dialog at desktop width. */
+/** A bottom sheet on a phone. A centred dialog at desktop width, or if the website could not fetch the sheet. */
 export function Sheet(props: Props): ReactElement | null {
-  if (!useDesktop()) return <BottomSheet {...props} />;
-  return props.open ? (
-    <Dialog title={props.title} width={560} onClose={props.onClose}>
-      <Panel {...props} />
-    </Dialog>
+  const desktop = useDesktop();
+  const parts = useGestureParts(props.open && !desktop);
+  if (desktop || parts === null) {
+    return props.open ? (
+      <Dialog title={props.title} width={560} onClose={props.onClose}>
+        <Panel {...props} Scroller={ScrollView} />
+      </Dialog>
+    ) : null;
+  }
+  return parts ? (
+    <parts.BottomSheet open={props.open} onClose={props.onClose}>
+      {(Scroller) => <Panel {...props} Scroller={Scroller} />}
+    </parts.BottomSheet>
   ) : null;
 }

@@ -8,7 +8,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '@/lib';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;

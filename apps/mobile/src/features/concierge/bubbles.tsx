@@ -3,9 +3,9 @@ import type { ListingCard } from '@haabaan/core/listing';
 import { clsx } from 'clsx';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { MiniCard } from '@/features/listings';
 import { useT } from '@/i18n';
+import { useReducedMotion } from '@/lib';
 import { Text } from '@/ui';
 
 const BEAT_MS = 300;

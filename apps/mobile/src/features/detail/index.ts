@@ -1,2 +1,2 @@
 export { ListingScreen } from './listing-screen';
-export { PhotosScreen } from './viewer/photos-screen';
+export { PhotosScreen } from './photos-screen';

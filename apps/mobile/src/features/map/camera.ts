@@ -1,5 +1,5 @@
 import { degreesPerPoint, MAX_ZOOM, MIN_ZOOM, zoomShowing, type Bounds, type Viewport } from '@haabaan/core/map';
-import { clamp } from 'react-native-reanimated';
+import { clamp } from '@/lib';
 
 export interface Point {
   lat: number;

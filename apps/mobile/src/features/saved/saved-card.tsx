@@ -4,10 +4,9 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { HomeCard } from '@/features/listings';
 import { useFormats, useT } from '@/i18n';
-import { Icon, IconButton, Text } from '@/ui';
+import { Icon, IconButton, Text, useGestureParts } from '@/ui';
 import { removeWithUndo } from './heart';
 import { useSaved } from './saved-state';
-import { SwipeAway } from './swipe-away';
 
 function PriceMove({ listingId }: { listingId: string }): ReactElement | null {
   const t = useT();
@@ -29,11 +28,15 @@ function PriceMove({ listingId }: { listingId: string }): ReactElement | null {
 }
 
 export const SavedCard = memo(function SavedCard({ listing }: { listing: ListingCard }): ReactElement {
+  const parts = useGestureParts();
+  const card = <HomeCard singlePhoto listing={listing} note={<PriceMove listingId={listing.id} />} />;
+  if (parts === undefined) return <View className="h-96 rounded-card bg-card" />;
+  if (parts === null) return card;
   return (
     // The list reuses cells, and one that was swiped away must not stay away for its next listing.
-    <SwipeAway key={listing.id} testID={`swipe-${listing.id}`} onSwiped={() => removeWithUndo(listing.id)}>
-      <HomeCard singlePhoto listing={listing} note={<PriceMove listingId={listing.id} />} />
-    </SwipeAway>
+    <parts.SwipeAway key={listing.id} testID={`swipe-${listing.id}`} onSwiped={() => removeWithUndo(listing.id)}>
+      {card}
+    </parts.SwipeAway>
   );
 });
 

@@ -3,12 +3,11 @@ import { DarkTheme, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ServerData } from '@/api/query-provider';
 import { useLanguage } from '@/i18n';
 import { useDesktop } from '@/lib';
 import { colors, typefaces } from '@/theme';
-import { ConfirmHost, iconFont, ToastHost } from '@/ui';
+import { ConfirmHost, GestureRoot, iconFont, ToastHost } from '@/ui';
 import { keepOfflineCopy } from './offline-copy';
 import { OfflineStrip } from './offline-strip';
 import { TopNavigation } from './top-navigation';
@@ -35,7 +34,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
   }, [language]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: colors.page }}>
       <StatusBar style="light" />
       <ThemeProvider value={THEME}>
         <ServerData>
@@ -52,6 +51,6 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
           )}
         </ServerData>
       </ThemeProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

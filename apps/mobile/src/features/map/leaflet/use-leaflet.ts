@@ -1,7 +1,7 @@
 import { MAX_ZOOM, MIN_ZOOM, type Viewport } from '@haabaan/core/map';
 import L from 'leaflet';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '@/lib';
 import type { MapSurfaceProps } from '../surface';
 import { outlineLayer } from './outline-layer';
 

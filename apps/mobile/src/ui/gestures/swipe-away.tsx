@@ -4,7 +4,7 @@ import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-hand
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radii } from '@/theme';
-import { Icon } from '@/ui';
+import { Icon } from '../icon';
 import { useOwnTouches } from './own-touches';
 
 const FAR_ENOUGH = 110;

@@ -2,7 +2,8 @@ import { clsx } from 'clsx';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useT } from '@/i18n';
-import { Photo, Tap } from '@/ui';
+import { Photo } from '../photo';
+import { Tap } from '../tap';
 
 interface Props {
   photos: string[];

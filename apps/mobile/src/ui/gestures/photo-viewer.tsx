@@ -1,16 +1,14 @@
 import { clsx } from 'clsx';
-import { Redirect } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { photoAddress } from '@/api/listings';
-import { listingPath } from '@/features/listings';
 import { useT } from '@/i18n';
 import { useDesktop } from '@/lib';
-import { goBack, IconButton, Screen, Text, useTopInset } from '@/ui';
-import { useListing } from '../use-listing';
-import { WithoutListing } from '../without-listing';
+import { IconButton } from '../button';
+import { useTopInset } from '../screen';
+import { Text } from '../text';
 import { useDeskControls } from './desk-controls';
 import { Filmstrip } from './filmstrip';
 import { PhotoStage } from './photo-stage';
@@ -28,7 +26,13 @@ function useAspect(path: string): number {
   return aspect;
 }
 
-function Viewer({ photos, first, onClose }: { photos: string[]; first: number; onClose: () => void }): ReactElement {
+interface Props {
+  photos: string[];
+  first: number;
+  onClose: () => void;
+}
+
+export function PhotoViewer({ photos, first, onClose }: Props): ReactElement {
   const t = useT();
   const desktop = useDesktop();
   const top = useTopInset();
@@ -84,18 +88,5 @@ function Viewer({ photos, first, onClose }: { photos: string[]; first: number; o
       </View>
       {photos.length > 1 && <Filmstrip photos={photos} index={index} width={size.width} onChoose={choose} />}
     </View>
-  );
-}
-
-/** A listing's photos, full screen. `at` is the index of the first to show, as the address spells it. */
-export function PhotosScreen({ id, at }: { id: string; at?: string }): ReactElement {
-  const t = useT();
-  const { listing, query } = useListing(id);
-  if (!listing) return <WithoutListing query={query} />;
-  if (listing.photos.length === 0) return <Redirect href={listingPath(id)} />;
-  return (
-    <Screen bare width="full" title={t('detail.photos')}>
-      <Viewer photos={listing.photos} first={Math.trunc(Number(at)) || 0} onClose={() => goBack(listingPath(id))} />
-    </Screen>
   );
 }

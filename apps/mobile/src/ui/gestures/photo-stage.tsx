@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { photoAddress } from '@/api/listings';
 import { useT } from '@/i18n';
-import { Photo } from '@/ui';
+import { Photo } from '../photo';
 import type { Zoom } from './use-zoom';
 
 interface Props {
