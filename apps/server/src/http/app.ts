@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -13,7 +12,7 @@ import {
 import type { Feature } from '../feature';
 import type { Services } from '../services';
 import { answerError, Refusal } from './refusal';
-import { contentSecurityPolicy } from './security-headers';
+import { sendSecurityHeaders } from './security-headers';
 import { acceptSockets } from './sockets';
 import { serveWebsite } from './website';
 
@@ -32,13 +31,7 @@ export async function buildApp(services: Services, features: Feature[]): Promise
   });
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler).setErrorHandler(answerError);
 
-  await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: contentSecurityPolicy(settings) },
-    strictTransportSecurity: settings.production,
-    // Google's sign-in window hands its answer back to the page that opened it.
-    crossOriginOpenerPolicy: false,
-    referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
-  });
+  app.addHook('onRequest', sendSecurityHeaders(settings));
   await app.register(cookie);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false, zlibOptions: { level: 1 } });
   await app.register(swagger, {

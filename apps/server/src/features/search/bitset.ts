@@ -20,12 +20,24 @@ export function setRange(bits: Bitset, start: number, end: number): void {
   bits[(end - 1) >>> 5]! &= -1 >>> (31 - ((end - 1) & 31));
 }
 
-export function unite(bits: Bitset, other: Bitset): void {
-  for (let word = 0; word < bits.length; word++) bits[word]! |= other[word]!;
+/** The words that an operation need look at, from `from` up to `to`. */
+export interface Words {
+  from: number;
+  to: number;
 }
 
-export function intersect(bits: Bitset, other: Bitset): void {
-  for (let word = 0; word < bits.length; word++) bits[word]! &= other[word]!;
+export const wordsOf = (start: number, end: number): Words => ({ from: start >>> 5, to: (end + 31) >>> 5 });
+
+export function unite(bits: Bitset, other: Bitset, { from, to }: Words = { from: 0, to: bits.length }): void {
+  for (let word = from; word < to; word++) bits[word]! |= other[word]!;
+}
+
+export function intersect(bits: Bitset, other: Bitset, { from, to }: Words): void {
+  for (let word = from; word < to; word++) bits[word]! &= other[word]!;
+}
+
+export function subtract(bits: Bitset, other: Bitset, { from, to }: Words): void {
+  for (let word = from; word < to; word++) bits[word]! &= ~other[word]!;
 }
 
 export function countBits(bits: Bitset): number {

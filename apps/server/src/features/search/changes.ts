@@ -4,7 +4,7 @@ import { breathe } from '../../breathe';
 import type { Database } from '../../db/database';
 import { catalogue, sources } from '../../db/schema/catalogue';
 import { CARD_COLUMNS, cardOfRow, epochMs, SHOWN_ADVERT, type CardRow } from '../cards';
-import type { Entry, SourceState } from './entry';
+import { serialiseCard, type Entry, type SourceState } from './entry';
 
 const ROWS_PER_QUERY = 1000;
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
@@ -41,7 +41,8 @@ function entryMaker(): (row: ChangedRow) => Entry {
     lat: row.lat,
     lng: row.lng,
     firstSeenAt: row.firstSeenAt,
-    card: Buffer.from(`${JSON.stringify(cardOfRow(row)).slice(0, -1)},"lastCheckedAt":"`),
+    card: serialiseCard(cardOfRow(row)),
+    timeOnCard: 0,
     sourceIds: list(sourceIds),
     confirmingSourceIds: list(confirmingSourceIds),
     confirmedAt,

@@ -13,6 +13,8 @@ import { Snapshot } from './snapshot';
 import { Tallies } from './tallies';
 
 const FOLLOW_EVERY_MS = 500;
+const OPENING = Buffer.from('{"items":[');
+const NO_CARD = Buffer.alloc(0);
 
 interface State {
   revision: number;
@@ -71,16 +73,20 @@ export class ReadModel implements ListingSearch {
         ? writeCursor(sort, { revision: cursor?.revision ?? revision, after: page.at(-1)!.key })
         : null;
 
-    const pieces: (Buffer | string)[] = ['{"items":['];
-    page.forEach(({ entry }, index) => pieces.push(index > 0 ? ',' : '', ...cardJson(entry, sources)));
-    pieces.push(`],"total":${total},"nextCursor":${JSON.stringify(nextCursor)}}`);
-    return joinPieces(pieces);
+    return pageOfCards(
+      page.map(({ entry }) => cardJson(entry, sources)),
+      total,
+      nextCursor,
+    );
   }
 
   find(filters: ListingFilters, sort: Sort, limit: number): { items: ListingCard[]; total: number } {
     const { snapshot, sources } = this.current;
     const { found, total } = snapshot.page(filters, { sort, limit });
-    return { items: found.map(({ entry }) => JSON.parse(cardJson(entry, sources).join('')) as ListingCard), total };
+    return {
+      items: found.map(({ entry }) => JSON.parse(cardJson(entry, sources).toString().slice(0, -1)) as ListingCard),
+      total,
+    };
   }
 
   count(filters: ListingFilters): number {
@@ -153,14 +159,8 @@ export class ReadModel implements ListingSearch {
   }
 }
 
-/** The strings are all ASCII. */
-function joinPieces(pieces: (Buffer | string)[]): Buffer {
-  const joined = Buffer.allocUnsafe(pieces.reduce((length, piece) => length + piece.length, 0));
-  let offset = 0;
-  for (const piece of pieces) {
-    if (typeof piece !== 'string') joined.set(piece, offset);
-    else for (let index = 0; index < piece.length; index++) joined[offset + index] = piece.charCodeAt(index);
-    offset += piece.length;
-  }
-  return joined;
+function pageOfCards(cards: Buffer[], total: number, nextCursor: string | null): Buffer {
+  const last = cards.pop()?.subarray(0, -1) ?? NO_CARD;
+  const closing = Buffer.from(`],"total":${total},"nextCursor":${JSON.stringify(nextCursor)}}`);
+  return Buffer.concat([OPENING, ...cards, last, closing]);
 }
