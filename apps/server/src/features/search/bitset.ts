@@ -27,16 +27,17 @@ export interface Words {
 }
 
 export const wordsOf = (start: number, end: number): Words => ({ from: start >>> 5, to: (end + 31) >>> 5 });
+const allWords = (bits: Bitset): Words => ({ from: 0, to: bits.length });
 
-export function unite(bits: Bitset, other: Bitset, { from, to }: Words = { from: 0, to: bits.length }): void {
+export function unite(bits: Bitset, other: Bitset, { from, to }: Words = allWords(bits)): void {
   for (let word = from; word < to; word++) bits[word]! |= other[word]!;
 }
 
-export function intersect(bits: Bitset, other: Bitset, { from, to }: Words): void {
+export function intersect(bits: Bitset, other: Bitset, { from, to }: Words = allWords(bits)): void {
   for (let word = from; word < to; word++) bits[word]! &= other[word]!;
 }
 
-export function subtract(bits: Bitset, other: Bitset, { from, to }: Words): void {
+export function subtract(bits: Bitset, other: Bitset, { from, to }: Words = allWords(bits)): void {
   for (let word = from; word < to; word++) bits[word]! &= ~other[word]!;
 }
 
