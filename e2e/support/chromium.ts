@@ -1,13 +1,9 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
+import { findChromium } from '../../scripts/find-chromium.js';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
-
-/** Chromium from CHROMIUM_PATH, else from the PATH, else the one that Playwright installed. */
+/** The machine's Chromium, else the one that Playwright installed. */
 export function launchChromium() {
-  const onPath = (process.env.PATH ?? '').split(delimiter).flatMap((dir) => NAMES.map((name) => join(dir, name)));
-  return chromium.launch({ executablePath: process.env.CHROMIUM_PATH || onPath.find(existsSync) });
+  return chromium.launch({ executablePath: findChromium() });
 }
 
 export const PROFILES = {
