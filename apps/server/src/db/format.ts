@@ -12,7 +12,9 @@ export async function requireKnownFormat(pool: Pool): Promise<void> {
   const { rows: tables } = await pool.query('select from pg_class where oid = to_regclass($1)', [LEDGER]);
   if (tables.length === 0) return;
   const known = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR }).map(({ folderMillis }) => folderMillis);
-  const { rows } = await pool.query<{ made: number }>(`select created_at as made from ${LEDGER} order by made desc`);
+  const { rows } = await pool.query<{ made: number }>(
+    `select created_at::float8 as made from ${LEDGER} order by made desc`,
+  );
   const unknown = rows.find(({ made }) => !known.includes(made));
   if (!unknown) return;
   throw new OperatorError(
