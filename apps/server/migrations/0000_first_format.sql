@@ -159,6 +159,7 @@ CREATE TABLE "sources" (
 	"imported_at" timestamp (3) with time zone,
 	"validator" text,
 	"links_per_second" double precision,
+	"photos_per_second" double precision,
 	CONSTRAINT "sources_portal_unique" UNIQUE("portal")
 );
 --> statement-breakpoint

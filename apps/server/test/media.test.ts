@@ -24,9 +24,12 @@ const storedFiles = async () =>
   (await readdir(join(server.dir, 'media'), { recursive: true })).filter((name) => name.endsWith('.original'));
 
 /** A listing whose portal serves each photo as bytes or as a status. */
-async function listingWith(photos, { portalName = 'Own', allowed = origin } = {}) {
+async function listingWith(photos, { portalName = 'Own', allowed = origin, photosPerSecond = 1000 } = {}) {
   for (const [name, answer] of Object.entries(photos)) files.set(name, await answer);
-  await server.services.db.insert(sources).values({ portal: portalName, origin: allowed }).onConflictDoNothing();
+  await server.services.db
+    .insert(sources)
+    .values({ portal: portalName, origin: allowed, photosPerSecond })
+    .onConflictDoNothing();
   const [id] = await server.seed([
     { portal: portalName, photos: Object.keys(photos).map((name) => `${origin}/${name}`) },
   ]);
@@ -153,6 +156,20 @@ test('fetching ahead keeps to its budget: saved listings first, then the newest 
   requested.length = 0;
   await fetchAhead(server.services, 3);
   expect(requested).toEqual(['saved-1', 'saved-2', 'newest-1']);
+});
+
+test("fetching ahead keeps to a source's rate, and leaves alone one that has it turned off", async () => {
+  const bytes = picture('coral').jpeg().toBuffer();
+  await fetchAhead(server.services);
+  // At one photo an hour, a second would begin after the time for fetching ahead is over.
+  await save(
+    await listingWith({ 'slow-1': bytes, 'slow-2': bytes }, { portalName: 'Slow', photosPerSecond: 1 / 3600 }),
+  );
+  await save(await listingWith({ unasked: bytes }, { portalName: 'Off', photosPerSecond: null }));
+  requested.length = 0;
+  await fetchAhead(server.services);
+  expect(requested).toEqual(['slow-1']);
+  await server.services.db.update(sources).set({ photosPerSecond: 1000 });
 });
 
 test('photos stay while a listing is active or saved, and are cleared a month after neither', async () => {

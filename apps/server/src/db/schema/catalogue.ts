@@ -33,6 +33,8 @@ export const sources = pgTable('sources', {
   validator: text(),
   /** Null when its links are not checked. */
   linksPerSecond: doublePrecision(),
+  /** Null when its photos are fetched only as people ask for them. */
+  photosPerSecond: doublePrecision(),
 });
 
 /** The home that people see. It takes its facts from `advertId`, and is active while `inactiveAt` is null. */

@@ -17,10 +17,13 @@ export async function hasRunSince(db: Database, since: Date): Promise<boolean> {
   return (await db.$count(runs, and(isNotNull(runs.finishedAt), gte(runs.at, since), gte(runs.startedAt, since)))) > 0;
 }
 
-/** Makes the stored sources agree with the sources file. The links of one that it has dropped are left alone. */
+/** Makes the stored sources agree with the sources file. The links and photos of one that it has dropped are left alone. */
 export async function registerSources(db: Database, named: readonly Source[]): Promise<void> {
   const portals = named.map(({ portal }) => portal);
-  await db.update(sources).set({ linksPerSecond: null }).where(notInArray(sources.portal, portals));
+  await db
+    .update(sources)
+    .set({ linksPerSecond: null, photosPerSecond: null })
+    .where(notInArray(sources.portal, portals));
   if (named.length === 0) return;
   await db
     .insert(sources)
@@ -29,11 +32,16 @@ export async function registerSources(db: Database, named: readonly Source[]): P
         portal: source.portal,
         origin: sourceOrigin(source),
         linksPerSecond: source.checkLinks ? source.requestsPerSecond : null,
+        photosPerSecond: source.fetchPhotosAhead ? source.requestsPerSecond : null,
       })),
     )
     .onConflictDoUpdate({
       target: sources.portal,
-      set: { origin: sql`excluded.origin`, linksPerSecond: sql`excluded.links_per_second` },
+      set: {
+        origin: sql`excluded.origin`,
+        linksPerSecond: sql`excluded.links_per_second`,
+        photosPerSecond: sql`excluded.photos_per_second`,
+      },
     });
 }
 

@@ -7,7 +7,7 @@ import type { Services } from '../../services';
 import { FetchError, guardedFetch } from '../sources';
 import { PhotoFolder } from './photo-folder';
 import { render, type Rendition } from './renditions';
-import { keyOf, type SourcePhoto } from './source-photo';
+import { hostOf, keyOf, type SourcePhoto } from './source-photo';
 
 export const MAX_PHOTO_BYTES = 20 * 1024 * 1024;
 const FETCH_TIMEOUT_MS = 15_000;
@@ -71,7 +71,7 @@ export class MediaStore {
 
   /** One slow host takes only its own share of the fetches. */
   private async inTurn(url: string, work: () => Promise<string | null>): Promise<string | null> {
-    const host = URL.canParse(url) ? new URL(url).host : '';
+    const host = hostOf(url);
     const queue = this.hosts.get(host) ?? pLimit(FETCHES_PER_HOST);
     if (queue.pendingCount >= MAX_WAITING_PER_HOST) return null;
     this.hosts.set(host, queue);

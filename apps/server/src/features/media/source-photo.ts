@@ -7,6 +7,8 @@ import { photoTag } from '../cards';
 /** A photo's URL, with the one private origin that its source may reach. */
 export type SourcePhoto = { url: string; origin: string | null };
 
+export const hostOf = (url: string): string => URL.parse(url)?.host ?? '';
+
 /** With the origin in it, one source never gets a private photo that only another may fetch. */
 export function keyOf({ url, origin }: SourcePhoto): string {
   return createHash('md5')

@@ -45,6 +45,7 @@ const sourceSchema = z
       .record(z.string().regex(/^[\w-]+$/), z.string().regex(/^[ -~]*$/, 'must be one line of ASCII'))
       .default({}),
     checkLinks: z.boolean().default(true),
+    fetchPhotosAhead: z.boolean().default(true),
     requestsPerSecond: z.number().min(0.01).default(2),
     /** 01/02/2026 is 1 February, as in Thailand, unless this is set. */
     monthFirst: z.boolean().default(false),
