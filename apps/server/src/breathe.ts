@@ -1,16 +1,20 @@
 import { setImmediate } from 'node:timers/promises';
 
-const SLICE_MS = 2;
+/** A request takes a few turns of the event loop and under a millisecond of work, so even 2 ms slices would show. */
+const SHORTEST_SLICE_MS = 0.1;
+const LONGEST_SLICE_MS = 5;
 let sliceEnds = 0;
 
-/** Await this often in a long loop: every couple of milliseconds it lets waiting requests through. */
+/** Await this often in a long loop, to let waiting requests through. On a busy server the loop gets a fifth of the time. */
 export async function breathe(): Promise<void> {
-  if (performance.now() < sliceEnds) return;
+  const paused = performance.now();
+  if (paused < sliceEnds) return;
   await setImmediate();
-  sliceEnds = performance.now() + SLICE_MS;
+  const resumed = performance.now();
+  sliceEnds = resumed + Math.min(LONGEST_SLICE_MS, Math.max(SHORTEST_SLICE_MS, (resumed - paused) / 4));
 }
 
-const STEPS_BETWEEN_BREATHS = 500;
+const STEPS_BETWEEN_BREATHS = 200;
 
 /** `forEach` for a list long enough to hold up requests. */
 export async function eachGently<Item>(

@@ -1,11 +1,12 @@
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
-import pg from 'pg';
+import type pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../operator-error';
 import { startEmbeddedStore } from './embedded-store';
 import { acrossProcesses, withinProcess, type Exclusively } from './exclusive';
 import { bringUpToDate } from './format';
 import { databaseOn } from './on-pool';
+import { createPool } from './pool';
 
 export type Database = NodePgDatabase;
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -25,9 +26,6 @@ export interface Store {
 /** PostgreSQL by its URL, or the embedded store in a folder, or in memory. */
 export type StoreLocation = { url: string } | { dir: string } | 'memory';
 
-// Prices, counts and ids all stay far below 2⁵³.
-pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-
 /** Probes find a database that vanished without closing its connections, and keep a firewall from dropping idle ones. */
 const ON_POSTGRES = { max: 20, connectionTimeoutMillis: 5000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
@@ -42,10 +40,7 @@ export async function openStore(
 ): Promise<Store & { lockedDb: Database }> {
   const { url, dir }: { url?: string; dir?: string } = location === 'memory' ? {} : location;
   const embedded = url ? null : await startEmbeddedStore(dir);
-  const pool = new pg.Pool(embedded?.connection ?? { ...ON_POSTGRES, connectionString: url });
-  // A lost connection fails its query and is replaced. Unheard, the event would end the process.
-  pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'Lost a database connection')));
+  const pool = createPool(embedded?.connection ?? { ...ON_POSTGRES, connectionString: url }, log);
 
   const db = databaseOn(pool);
   const { exclusively, requireHeld } = embedded ? withinProcess() : acrossProcesses(pool, stopping);

@@ -3,6 +3,8 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { feedRow, marketFeeds, writeFeeds, writeSources } from '../../../../bench/support/feed';
 import { openStore } from '../../src/db/database';
 import { ingestSources } from '../../src/features/catalogue';
+import { ingest as ingestHere } from '../../src/features/catalogue/ingest';
+import { forRuns } from '../../src/features/catalogue/revise';
 import { loadSources } from '../../src/features/sources';
 import { createLog } from '../../src/log';
 import { startCommand } from '../support/command';
@@ -39,7 +41,7 @@ describe('in one process', () => {
       let left = stopEvery ?? Infinity;
       const transaction = (work) => (left-- > 0 ? services.db.transaction(work) : Promise.reject(new Error('Stopped')));
       const stopping = { ...services, db: Object.assign(Object.create(services.db), { transaction }) };
-      await ingestSources(stopping, input, () => {}).catch(async (error) => {
+      await ingestHere(forRuns(stopping), input, () => {}).catch(async (error) => {
         expect(error.message).toBe('Stopped');
         expect(await inconsistentListings(services.pool)).toEqual([]);
         replay.stops++;

@@ -30,18 +30,18 @@ function plainPlacement(arrivals, candidates) {
   return placed;
 }
 
-test('placing arrivals equals taking the closest of all pairs again and again, in any order', async () => {
+test('placing arrivals equals taking the closest of all pairs again and again, in any order', () => {
   const listed = fc.tuple(home, fc.integer({ min: 100, max: 115 }));
-  await fc.assert(
-    fc.asyncProperty(
+  fc.assert(
+    fc.property(
       fc.array(home, { maxLength: 25, size: 'max' }),
       fc.array(listed, { maxLength: 25, size: 'max' }),
-      async (left, right) => {
+      (left, right) => {
         const arrivals = left.map((each, index) => ({ ...each, key: String(100 + index) }));
         const candidates = right.map(([each, key]) => ({ ...each, key: String(key), role: 'active' }));
         const expected = plainPlacement(arrivals, candidates);
-        expect(await placeArrivals(arrivals, candidates)).toEqual(expected);
-        expect(await placeArrivals(arrivals.toReversed(), candidates.toReversed())).toEqual(expected);
+        expect(placeArrivals(arrivals, candidates)).toEqual(expected);
+        expect(placeArrivals(arrivals.toReversed(), candidates.toReversed())).toEqual(expected);
       },
     ),
     seeded,
@@ -69,11 +69,11 @@ test('any pin within 30 m lies in a cell that is searched, anywhere in Thailand'
 test.each([
   ['all alike', () => ({ areaM2: 35, price: 25_000 })],
   ['all different', (index) => ({ areaM2: 30 + index / 100, price: 25_000 + ((index * 37) % 400) })],
-])('a tower of 2,000 flats, %s, takes a few comparisons for each', async (_, facts) => {
+])('a tower of 2,000 flats, %s, takes a few comparisons for each', (_, facts) => {
   const flats = Array.from({ length: 2000 }, (_, index) => ({ key: String(index), ...facts(index) }));
   let comparisons = 0;
   const rule = { filedOn: () => [0], looksOn: () => [0], fits: () => ++comparisons > 0 };
-  expect(await pairClosest(flats, structuredClone(flats), rule)).toHaveLength(2000);
+  expect(pairClosest(flats, structuredClone(flats), rule)).toHaveLength(2000);
   expect(comparisons).toBeLessThan(10 * flats.length);
 });
 

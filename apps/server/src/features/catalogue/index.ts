@@ -1,4 +1,5 @@
-export { ingestSources, type IngestOptions } from './ingest';
+export type { IngestOptions } from './ingest';
+export { ingestSources } from './ingest-sources';
 export { checkIfDue } from './links/on-demand';
 export { hasRunSince } from './records';
 export { catalogueFeature } from './routes';

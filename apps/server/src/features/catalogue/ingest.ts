@@ -2,15 +2,14 @@ import { eq, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { runs, sources } from '../../db/schema/catalogue';
 import { OperatorError } from '../../operator-error';
-import type { Services } from '../../services';
-import type { ReportProgress, Task } from '../../task';
+import type { ReportProgress } from '../../task';
 import type { Source } from '../sources';
 import { allEnded } from './all-ended';
 import { storeArrivals } from './arrivals';
 import { checkDueLinks } from './links/daily';
 import { readFeed, type Feed, type Reading } from './reading/read';
 import { countHeld, forgetValidators, lastRunAt, recordReads, registerSources } from './records';
-import { goLive, type Run } from './revise';
+import type { Run, RunServices } from './revise';
 import { compareText } from './rules/listing';
 import { openSpoolFile } from './reading/spool';
 import { emptySummary, type RunSummary } from './summary';
@@ -20,7 +19,7 @@ const READS_AT_ONCE = 4;
 const ROWS_WORTH_ANALYSING = 10_000;
 
 // What the next queries filter on. The periodic analysis sees to the wide columns, which take far longer.
-const ANALYSE = sql`analyze adverts (id, source_id, listing_id, standing, inactive_at, expires_at),
+const ANALYSE = sql`analyze adverts (id, source_id, listing_id, standing, inactive_at, expires_at, cell),
   listings (id, advert_id, revision, inactive_at), listing_history (listing_id, kind, at, until)`;
 
 export interface IngestOptions {
@@ -31,12 +30,12 @@ export interface IngestOptions {
   checkLinks?: boolean;
 }
 
-type Input = IngestOptions & { sources: readonly Source[] };
+export type IngestInput = IngestOptions & { sources: readonly Source[] };
 
 /** Time in the catalogue never runs backwards. */
-async function momentOfRun(services: Services, asOf: string | undefined): Promise<Date> {
+async function momentOfRun(services: RunServices, asOf: string | undefined, now: Date): Promise<Date> {
   const last = await lastRunAt(services.db);
-  const wanted = asOf ? new Date(asOf) : services.now();
+  const wanted = asOf ? new Date(asOf) : now;
   if (!last || wanted >= last) return wanted;
   if (!asOf) return last;
   throw new OperatorError(
@@ -85,7 +84,13 @@ async function storeAll(run: Run, feeds: Feed[], readings: Reading[], report: Re
     await db.execute(ANALYSE);
 }
 
-async function ingest(services: Services, input: Input, report: ReportProgress): Promise<RunSummary> {
+/** One run, on the thread that calls it. The caller holds the lock. */
+export async function ingest(
+  services: RunServices,
+  input: IngestInput,
+  report: ReportProgress,
+  startedAt = services.now(),
+): Promise<RunSummary> {
   const { asOf, acceptRemovals = [], dryRun = false, checkLinks = true } = input;
   const { db, settings } = services;
   const unknown = acceptRemovals.find((portal) => !input.sources.some((source) => source.portal === portal));
@@ -93,9 +98,9 @@ async function ingest(services: Services, input: Input, report: ReportProgress):
     const portals = input.sources.map(({ portal }) => portal).join(', ');
     throw new OperatorError(`No source is called "${unknown}". The sources are: ${portals}.`);
   }
-  const at = await momentOfRun(services, asOf);
+  const at = await momentOfRun(services, asOf, startedAt);
   const began = performance.now();
-  const [record] = dryRun ? [] : await db.insert(runs).values({ at, startedAt: services.now() }).returning();
+  const [record] = dryRun ? [] : await db.insert(runs).values({ at, startedAt }).returning();
   if (record) await registerSources(db, input.sources);
 
   const stored = await db.select().from(sources);
@@ -122,7 +127,7 @@ async function ingest(services: Services, input: Input, report: ReportProgress):
   }
 
   if (record) {
-    await goLive(services);
+    await services.goLive();
     if (checkLinks) await checkDueLinks(run, feeds, { ownClock: asOf !== undefined, report });
     const held = await countHeld(db);
     for (const { stored, summary } of feeds) {
@@ -137,7 +142,3 @@ async function ingest(services: Services, input: Input, report: ReportProgress):
   );
   return { at: at.toISOString(), dryRun, sources: [...feeds.map(({ summary }) => summary), ...dropped] };
 }
-
-/** Reads the sources, brings the catalogue and search up to date, then checks links. A source left out goes stale. */
-export const ingestSources: Task<Input, RunSummary> = (services, input, report) =>
-  services.exclusively('ingest', () => ingest(services, input, report));

@@ -1,6 +1,5 @@
 import { comparablePrice } from '@haabaan/core/money';
 import { sql } from 'drizzle-orm';
-import { eachGently } from '../../breathe';
 import type { AdvertFacts } from '../sources';
 import type { Reading } from './reading/read';
 import type { Sketch } from './reading/sightings';
@@ -32,7 +31,7 @@ async function loadCandidates(
   arrivals: Home[],
 ): Promise<Candidate[]> {
   const cells = new Set<number>();
-  await eachGently(arrivals, (home) => cellsNear(kind, home).forEach((cell) => cells.add(cell)));
+  for (const home of arrivals) for (const cell of cellsNear(kind, home)) cells.add(cell);
 
   const own = sql`a.source_id = ${feed.stored.id}`;
   // A held advert may well be on offer, so only its own repost can take its place.
@@ -50,10 +49,10 @@ async function loadCandidates(
       where coalesce(a.inactive_at >= ${new Date(at.getTime() - REMEMBERED_FOR_MS)}, true)
         and (${own} or (a.standing not in ('sold', 'rented') and coalesce(a.inactive_reason not in ('sold', 'rented'), true)))
         and ${hadAdverts ? hasRoom : sql`true`}`);
-    await eachGently(rows, ({ listingId: key, role, lat, lng, areaM2, priceThb, rentPeriod, marked }) => {
+    for (const { listingId: key, role, lat, lng, areaM2, priceThb, rentPeriod, marked } of rows) {
       const price = comparablePrice(priceThb, rentPeriod);
       candidates.push({ key, lat, lng, areaM2, price, marks: marked ? marksOf(marked) : NO_MARKS, role });
-    });
+    }
   }
   return candidates;
 }
@@ -71,6 +70,6 @@ export async function findPlacements(run: Run, reading: Reading): Promise<Map<st
         file(byKind, kindOf(cell), { key, lat, lng, areaM2, price, marks: marks.length > 0 ? marks : NO_MARKS });
   }
   for (const [kind, arrivals] of [...byKind].sort(([a], [b]) => a - b))
-    await placeArrivals(arrivals, await loadCandidates(run, reading, kind, arrivals), placed);
+    placeArrivals(arrivals, await loadCandidates(run, reading, kind, arrivals), placed);
   return placed;
 }

@@ -1,5 +1,4 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { eachGently } from '../../breathe';
 import type { Transaction } from '../../db/database';
 import { nextRevision } from '../../db/revision';
 import type { Services } from '../../services';
@@ -9,9 +8,14 @@ import { file } from './rules/pairing';
 import { columnsOf, namesOf, OBSERVED, selectFrom, typesOf, valueRows } from './sql';
 import { countRemoval, type SourceSummary } from './summary';
 
+/** As much as a thread can be given. */
+export interface RunServices extends Pick<Services, 'db' | 'embedded' | 'settings' | 'log' | 'now' | 'stopping'> {
+  goLive: () => Promise<void>;
+}
+
 /** Work on the catalogue at one moment. */
 export interface Run {
-  services: Services;
+  services: RunServices;
   at: Date;
   /** Where its effects are counted, by source id. */
   summaries: ReadonlyMap<number, SourceSummary>;
@@ -125,7 +129,7 @@ export async function revise(
     };
     const changedAdverts: Advert[] = [];
     const changedListings: Settled[] = [];
-    await eachGently(listings, (listing) => {
+    for (const listing of listings) {
       const before = byListing.get(listing.id)!;
       const after = settleListing(listing, before, terms);
       const changed = after.adverts.filter((advert, index) => {
@@ -137,7 +141,7 @@ export async function revise(
       });
       changedAdverts.push(...changed);
       if (change || changed.length > 0) changedListings.push(...after.listings);
-    });
+    }
     if (changedListings.length > 0) await store(tx, revision, at, changedAdverts, changedListings);
     return changedListings.length;
   });
@@ -148,3 +152,5 @@ export async function goLive(services: Services): Promise<void> {
   await services.search.refresh();
   services.io.emit('listings:changed');
 }
+
+export const forRuns = (services: Services): RunServices => ({ ...services, goLive: () => goLive(services) });

@@ -4,11 +4,13 @@ import { listings } from '../../db/schema/catalogue';
 import type { Feature } from '../../feature';
 import { Refusal } from '../../http/refusal';
 import { checkReported } from './links/on-demand';
+import { giveRunThread } from './thread/run-thread';
 
 const REPORTS_PER_MINUTE = 10;
 
 export const catalogueFeature: Feature = {
   routes(api, services) {
+    giveRunThread(services);
     api.post(
       '/listings/:id/report',
       {

@@ -6,7 +6,8 @@ import { catalogue, sources } from '../../db/schema/catalogue';
 import { CARD_COLUMNS, cardOfRow, epochMs, SHOWN_ADVERT, type CardRow } from '../cards';
 import { serialiseCard, type Entry, type SourceState } from './entry';
 
-const ROWS_PER_QUERY = 1000;
+/** An answer is parsed in one go, so a server that is already taking requests asks for little at a time. */
+const ROWS_PER_QUERY = { atStart: 2000, later: 50 };
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 type ChangedRow = CardRow & { revision: number; sourceIds: string; confirmingSourceIds: string; confirmedAt: number };
@@ -59,7 +60,8 @@ export async function currentRevision(db: Database): Promise<number> {
  * The listings that changed after a revision, read in short queries. One that changes meanwhile moves to the end
  * and is read again, so the result is the catalogue as it stood at the last query.
  */
-export async function readChanges(db: Database, since: number, atLeast: number): Promise<Changes> {
+export async function readChanges(db: Database, since: number, atLeast: number, serving: boolean): Promise<Changes> {
+  const limit = serving ? ROWS_PER_QUERY.later : ROWS_PER_QUERY.atStart;
   const entries: Changes['entries'] = new Map();
   const makeEntry = entryMaker();
   // A first load need not hear of listings that went before it began.
@@ -70,7 +72,7 @@ export async function readChanges(db: Database, since: number, atLeast: number):
       select ${CARD_COLUMNS}, l.revision, live.*
       from (
         select * from listings where (revision, id) > (${last.revision}, ${last.id}::uuid) and ${matters}
-        order by revision, id limit ${ROWS_PER_QUERY}
+        order by revision, id limit ${limit}
       ) l ${SHOWN_ADVERT}, lateral (
         select coalesce(string_agg(source_id::text, ','), '') as "sourceIds",
           coalesce(string_agg(source_id::text, ',') filter (where confirmed_at is null), '') as "confirmingSourceIds",
@@ -80,10 +82,10 @@ export async function readChanges(db: Database, since: number, atLeast: number):
       order by l.revision, l.id`);
     for (const row of rows) {
       entries.set(row.id, row.inactiveAt === null ? makeEntry(row) : null);
-      await breathe();
+      if (serving) await breathe();
     }
     last = rows.at(-1) ?? last;
-    if (rows.length < ROWS_PER_QUERY) return { revision: Math.max(atLeast, last.revision), entries };
+    if (rows.length < limit) return { revision: Math.max(atLeast, last.revision), entries };
   }
 }
 

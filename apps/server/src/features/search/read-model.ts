@@ -127,7 +127,7 @@ export class ReadModel implements ListingSearch {
 
     // Sources come first: a good read's time must not reach an advert that the same read found missing.
     const sourcesBefore = await readSources(db);
-    const { revision, entries: changed } = await readChanges(db, since, latest);
+    const { revision, entries: changed } = await readChanges(db, since, latest, state !== undefined);
     const repricings = await readRepricings(db, state?.repricings ?? [], since, revision);
     const sources = revision === latest ? sourcesBefore : await readSources(db);
 

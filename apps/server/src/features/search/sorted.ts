@@ -2,7 +2,7 @@ import { breathe } from '../../breathe';
 
 type Compare<Item> = (a: Item, b: Item) => number;
 
-const SHORT_LIST = 1000;
+const SHORT_LIST = 200;
 
 /** Merges two sorted lists without holding up requests. */
 export async function mergeSorted<Item>(a: Item[], b: Item[], compare: Compare<Item>): Promise<Item[]> {

@@ -1,6 +1,5 @@
 import { open } from 'node:fs/promises';
 import { z } from 'zod';
-import { breathe } from '../../breathe';
 import { capped, decoded, unpacked, type Bytes } from './bytes';
 import { SourceError, type ReadContext, type ReadResult } from './contract';
 import { inMegabytes, LIMITS } from './limits';
@@ -24,7 +23,7 @@ export function asSourceError(error: unknown): unknown {
   return syscall ? new SourceError(`It could not be read: ${message}`) : error;
 }
 
-/** The text of a document, gzipped or not, in pieces small enough to let searches through between them. */
+/** The text of a document, gzipped or not, piece by piece. */
 export async function* documentText(bytes: Bytes, maxBytes: number): AsyncIterable<string> {
   const tooLarge = (): Error => new SourceError(`It is larger than ${inMegabytes(maxBytes)}`);
   let blank = true;
@@ -35,7 +34,6 @@ export async function* documentText(bytes: Bytes, maxBytes: number): AsyncIterab
       }
       blank &&= !text.trim();
       yield text;
-      await breathe();
     }
   } catch (error) {
     throw asSourceError(error);

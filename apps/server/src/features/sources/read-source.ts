@@ -15,7 +15,6 @@ const FORMATS: Record<Source['format'], Format> = { csv, json, trovit, propertyh
 export async function readSource(source: Source, context: ReadContext): Promise<ReadResult> {
   await loadDistricts();
   const rows = new Rows(source, context);
-  await rows.indexKnown();
   const result = await FORMATS[source.format](source, rows, context);
   await rows.flush();
   return result;

@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto';
-import { breathe } from '../../breathe';
 import { AdvertReader } from './advert';
 import { SourceError, type ReadContext, type SourceRow } from './contract';
 import type { RawAdvert } from './fields';
@@ -28,13 +27,7 @@ export class Rows {
     const { format, columns, defaults, monthFirst } = source;
     this.mapping = digest(JSON.stringify([READING_RULES, format, columns, defaults, monthFirst, sourceOrigin(source)]));
     this.adverts = new AdvertReader(source);
-  }
-
-  /** Await this before adding rows. */
-  async indexKnown(): Promise<void> {
-    for (const [ref, fingerprint] of this.context.known) {
-      if (this.refsByFingerprint.set(fingerprint, ref).size % BATCH_ROWS === 0) await breathe();
-    }
+    for (const [ref, fingerprint] of context.known) this.refsByFingerprint.set(fingerprint, ref);
   }
 
   fingerprint(rawText: string): string {

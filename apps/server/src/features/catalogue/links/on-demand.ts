@@ -4,9 +4,10 @@ import type { Services } from '../../../services';
 import { loadSources, parseSources, type Source } from '../../sources';
 import { allEnded } from '../all-ended';
 import { countHeld } from '../records';
-import type { Run } from '../revise';
+import { forRuns, type Run } from '../revise';
+import { runThreadOf } from '../thread/run-thread';
 import { spendVisits, visitsLeft } from './budget';
-import { applyVisits, LINK_COLUMNS, sharedChecker, WORTH_VISITING, type Link } from './visits';
+import { applyVisits, LINK_COLUMNS, WORTH_VISITING, type Link } from './visits';
 
 /** Past this many, a listing waits for the next run. */
 const MOST_WAITING = 200;
@@ -25,7 +26,7 @@ async function sourceOf({ settings }: Services, { portal, origin, requestsPerSec
 
 async function visitListing(services: Services, listingId: string, cause: Cause): Promise<void> {
   const { db } = services;
-  const run: Run = { services, at: services.now(), summaries: new Map() };
+  const run: Run = { services: forRuns(services), at: services.now(), summaries: new Map() };
   const due = sql`a.inactive_at is null and not s.last_read_failed
     and coalesce(c.checked_at < ${new Date(run.at.getTime() - DAY_MS)}, true)`;
   const { rows } = await db.execute<LinkOfSource>(sql`
@@ -40,7 +41,7 @@ async function visitListing(services: Services, listingId: string, cause: Cause)
     rows.map(async (link) => {
       const source = await sourceOf(services, link);
       if (!source.checkLinks) return;
-      const verdict = await sharedChecker(services).check(link.url, source);
+      const verdict = await runThreadOf(services)!.checkLink(link.url, source);
       const doubted = verdict.kind === 'dead' && (await countHeld(db, 'links')).has(link.sourceId);
       await applyVisits({ ...run, at: services.now() }, [{ ...link, verdict }], { accepted: false, doubted });
     }),

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Services } from '../../../services';
 import { epochMs } from '../../cards';
 import { createLinkChecker, type LinkChecker, type LinkVerdict } from '../../sources';
-import { goLive, revise, type Run } from '../revise';
+import { revise, type Run } from '../revise';
 import { closedReason } from '../rules/freshness';
 import { judgeVisits, type Visit, type VisitContext } from '../rules/links';
 import { batchesOf } from '../sql';
@@ -26,10 +26,9 @@ export const WORTH_VISITING = sql`
 const checkers = new WeakMap<AbortSignal, LinkChecker>();
 
 /** One checker for a process, so that runs and people together keep to each host's rate. */
-export function sharedChecker(services: Services): LinkChecker {
-  if (!checkers.has(services.stopping))
-    checkers.set(services.stopping, createLinkChecker({ signal: services.stopping, now: services.now }));
-  return checkers.get(services.stopping)!;
+export function sharedChecker({ stopping, now }: Pick<Services, 'stopping' | 'now'>): LinkChecker {
+  if (!checkers.has(stopping)) checkers.set(stopping, createLinkChecker({ signal: stopping, now }));
+  return checkers.get(stopping)!;
 }
 
 type Judged = Link & { verdict: LinkVerdict; dies: boolean };
@@ -98,5 +97,5 @@ export async function applyVisits(
   let changed = 0;
   for (const batch of [...batchesOf(living), ...(dying.length > 0 ? [dying] : [])])
     changed += await storeVisits(run, batch);
-  if (changed > 0) await goLive(run.services);
+  if (changed > 0) await run.services.goLive();
 }

@@ -1,10 +1,9 @@
-import { breathe } from '../../../breathe';
 import type { Standing } from '../../../db/schema/catalogue';
 import { readSource, SourceError, type ReadContext, type ReadResult, type Source } from '../../sources';
 import { isUndecided, judgeMissing, mayReturn, type Observed } from '../rules/freshness';
 import { countRemoval, emptySummary, type SourceSummary } from '../summary';
 import { Sightings, type Sighting } from './sightings';
-import { BATCH_ROWS, rowsIn, Spool, type Batch } from './spool';
+import { rowsIn, Spool, type Batch } from './spool';
 
 /** Some of the adverts that the store holds of a source. `unusual` has those that are not simply active and listed. */
 export interface KnownPage {
@@ -52,13 +51,12 @@ interface Known {
   unusual: Map<string, Observed>;
 }
 
-async function parseKnown(pages: string[]): Promise<Known> {
+function parseKnown(pages: string[]): Known {
   const known: Known = { fingerprints: new Map(), unusual: new Map() };
   for (const page of pages) {
     const { refs, fingerprints, unusual } = JSON.parse(page) as KnownPage;
     refs.forEach((ref, index) => known.fingerprints.set(ref, fingerprints[index]!));
     for (const advert of unusual ?? []) known.unusual.set(advert.ref, advert);
-    await breathe();
   }
   return known;
 }
@@ -75,19 +73,17 @@ const noStandings = (): Differences['standings'] => ({
   listed: [],
 });
 
-async function newStandings(
+function newStandings(
   { source, at, accepted, dryRun }: ReadJob,
   known: Known,
   sighted: Map<string, Sighting>,
   summary: SourceSummary,
-): Promise<Differences['standings']> {
+): Differences['standings'] {
   const standings = noStandings();
   const missing: (Observed & { ref: string })[] = [];
   const evidence = { at, accepted, empty: sighted.size === 0, undecided: 0, held: 0 };
-  let visited = 0;
 
   for (const ref of known.fingerprints.keys()) {
-    if (++visited % BATCH_ROWS === 0) await breathe();
     const advert = known.unusual.get(ref) ?? USUAL;
     const sighting = sighted.get(ref);
     const undecided = isUndecided(advert);
@@ -123,7 +119,7 @@ export async function readAndCompare(
   context: Pick<ReadContext, 'signal' | 'onProgress'>,
 ): Promise<ReadOutcome> {
   const { source, at, spoolFd } = job;
-  const known = await parseKnown(job.known);
+  const known = parseKnown(job.known);
   const summary = emptySummary(source.portal, 'good');
   const spools = { arrivals: new Spool(spoolFd), changes: new Spool(spoolFd) };
   const sightings = new Sightings(known.fingerprints, spools, summary, at);
@@ -145,7 +141,7 @@ export async function readAndCompare(
     summary.added = rowsIn(arrivals);
     summary.changed = rowsIn(changes);
     if (result.notModified) summary.unchanged = known.fingerprints.size - known.unusual.size;
-    const standings = result.notModified ? noStandings() : await newStandings(job, known, sightings.byRef, summary);
+    const standings = result.notModified ? noStandings() : newStandings(job, known, sightings.byRef, summary);
     return { summary, differences: { ...result, standings, arrivals, changes } };
   } catch (error) {
     context.signal.throwIfAborted();

@@ -1,6 +1,5 @@
-import { on } from 'node:events';
 import { stat, type FileHandle } from 'node:fs/promises';
-import { Worker } from 'node:worker_threads';
+import { isMainThread, Worker } from 'node:worker_threads';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
 import type { sources } from '../../../db/schema/catalogue';
@@ -9,6 +8,7 @@ import { sourceOrigin, type ReadContext, type Source } from '../../sources';
 import type { Run } from '../revise';
 import { OBSERVED } from '../sql';
 import type { SourceSummary } from '../summary';
+import { exchangeCalls } from '../thread/calls';
 import { failedRead, readAndCompare, type Differences, type ReadJob, type ReadOutcome } from './compare';
 
 const ROWS_PER_PAGE = 5000;
@@ -59,21 +59,19 @@ async function isLarge({ known, source }: ReadJob): Promise<boolean> {
   return (file?.size ?? 0) > LARGE_IN_BYTES;
 }
 
-type Message = { progress: Parameters<ReadContext['onProgress']> } | { outcome: ReadOutcome };
+type ReaderCalls = { read: (job: ReadJob, besideRequests: boolean) => ReadOutcome };
 
-/** Keeps parsing, and the garbage that it makes, off the thread that answers searches. */
+/** Lets large feeds be parsed side by side, and frees all that one needed as soon as it is read. */
 const readInThread: typeof readAndCompare = async (job, { signal, onProgress }) => {
-  const messages = (worker: Worker): AsyncIterable<[Message]> =>
-    on(worker, 'message', { signal, close: ['exit'] }) as never;
-  const worker = new Worker(workerScript('feed-reader'), { workerData: job });
+  signal.throwIfAborted();
+  const worker = new Worker(workerScript('feed-reader'));
+  const end = (): Promise<unknown> => worker.terminate();
+  signal.addEventListener('abort', end);
   try {
-    for await (const [message] of messages(worker)) {
-      if ('outcome' in message) return message.outcome;
-      onProgress(...message.progress);
-    }
-    throw new Error(`The thread that was reading ${job.source.portal} ended early`);
+    return await exchangeCalls<ReaderCalls>(worker, { progress: onProgress })('read', job, !isMainThread);
   } finally {
-    await worker.terminate();
+    signal.removeEventListener('abort', end);
+    await end();
   }
 };
 

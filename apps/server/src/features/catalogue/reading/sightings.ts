@@ -1,5 +1,4 @@
 import { comparablePrice } from '@haabaan/core/money';
-import { breathe } from '../../../breathe';
 import type { Standing } from '../../../db/schema/catalogue';
 import type { SourceRow } from '../../sources';
 import { cellOf, marksOf } from '../rules/duplicates';
@@ -35,13 +34,12 @@ export class Sightings {
     private readonly at: number,
   ) {}
 
-  async take(rows: SourceRow[]): Promise<void> {
+  take(rows: SourceRow[]): void {
     for (const row of rows) {
       if (row.kind === 'refused') countRefusal(this.summary, row.row, row.reason);
       if (row.ref === null) continue;
       const spool = this.fingerprints.has(row.ref) ? this.spools.changes : this.spools.arrivals;
       this.note(row, row.ref, spool);
-      if (row.kind === 'advert') await breathe();
     }
   }
 

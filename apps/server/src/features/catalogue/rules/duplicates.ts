@@ -92,16 +92,16 @@ export interface Placement {
  * Finds the listing that each of one portal's new adverts joins, by the arrival's key. A repost comes first, then a
  * twin on offer, then one that went lately and might otherwise come back as a duplicate. `placed` gathers the result.
  */
-export async function placeArrivals(
+export function placeArrivals(
   arrivals: readonly Home[],
   candidates: readonly Candidate[],
   placed = new Map<string, Placement>(),
-): Promise<Map<string, Placement>> {
+): Map<string, Placement> {
   const taken = new Set(Array.from(placed.values(), ({ listingId }) => listingId));
   for (const role of ['vanished', 'active', 'gone'] as const) {
     const free = candidates.filter((candidate) => candidate.role === role && !taken.has(candidate.key));
     const waiting = free.length === 0 ? [] : arrivals.filter(({ key }) => !placed.has(key));
-    for (const [arrival, listingId] of await pairClosest(waiting, free, role === 'vanished' ? REPOSTS : TWINS)) {
+    for (const [arrival, listingId] of pairClosest(waiting, free, role === 'vanished' ? REPOSTS : TWINS)) {
       placed.set(arrival, { listingId, repost: role === 'vanished' });
       taken.add(listingId);
     }

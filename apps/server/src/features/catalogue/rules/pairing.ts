@@ -1,4 +1,3 @@
-import { breathe, eachGently } from '../../../breathe';
 import { compareText } from './listing';
 
 export interface Unit {
@@ -134,24 +133,24 @@ export function file<Name, Each>(groups: Map<Name, Each[]>, name: Name, item: Ea
  * were taken again and again. So neither the order of the input nor stopping half way changes the result.
  * It follows a chain of closest fits until two choose each other, which takes a few searches for each unit.
  */
-export async function pairClosest<Each extends Unit>(
+export function pairClosest<Each extends Unit>(
   left: readonly Each[],
   right: readonly Each[],
   rule: PairRule<Each>,
-): Promise<[string, string][]> {
+): [string, string][] {
   if (right.length === 0) return [];
   const sides = [new Shelves(rule), new Shelves(rule)] as const;
-  await eachGently(right, (unit) => sides[1].add(unit));
+  for (const unit of right) sides[1].add(unit);
   const hopeful: string[] = [];
-  await eachGently(left, (unit) => {
-    if (sides[1].closest([unit]) === undefined) return;
+  for (const unit of left) {
+    if (sides[1].closest([unit]) === undefined) continue;
     hopeful.push(unit.key);
     sides[0].add(unit);
-  });
+  }
 
   const pairs: [string, string][] = [];
   for (const first of hopeful) {
-    for (const chain = [first]; chain.length > 0; await breathe()) {
+    for (const chain = [first]; chain.length > 0;) {
       const key = chain.at(-1)!;
       const onLeft = chain.length % 2 === 1;
       const [own, other] = onLeft ? sides : [sides[1], sides[0]];
