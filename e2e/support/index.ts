@@ -1,3 +1,4 @@
 export * from './page';
+export * from './review';
 export * from './website';
 export * from './weight';

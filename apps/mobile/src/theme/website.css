@@ -4,14 +4,45 @@ html {
 }
 
 :focus-visible {
-  outline: 2px solid var(--link);
+  outline: 2px solid var(--ink);
   outline-offset: -2px;
 }
 
-/* A field's frame shows its focus. */
+/* A field's frame shows its focus, and a place where the focus only lands shows none. */
 input:focus-visible,
-textarea:focus-visible {
+textarea:focus-visible,
+[tabindex='-1']:focus-visible {
   outline: none;
+}
+
+/* An outline would lie under a control's photo or fill, so the ring is drawn over them, dark inside for light photos. */
+[data-tap]:focus-visible::after,
+[data-ringed]:has(> :focus-visible)::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  z-index: 1;
+  border-radius: inherit;
+  box-shadow:
+    inset 0 0 0 2px var(--ink),
+    inset 0 0 0 4px var(--page);
+  pointer-events: none;
+}
+
+/* What the keyboard reaches stays clear of floating bars. */
+[data-screen] * {
+  scroll-padding: 8px 16px;
+}
+
+@media (max-width: 899px) {
+  [data-screen] * {
+    scroll-padding-block: 64px 140px;
+  }
+}
+
+/* A long word breaks before it leaves its box. */
+[dir='auto'] {
+  max-width: 100%;
 }
 
 [data-tap] {

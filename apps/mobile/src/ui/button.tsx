@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { colors, type ColorRole } from '@/theme';
+import { colors, isLargeText, type ColorRole } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Tap, type TapProps } from './tap';
 import { Text } from './text';
@@ -19,6 +19,8 @@ interface Props extends TapProps {
   icon?: IconName;
   small?: boolean;
   busy?: boolean;
+  /** What gives way when text is large and the button shares a row. */
+  cramped?: 'icon' | 'label';
 }
 
 export function Button({
@@ -27,13 +29,16 @@ export function Button({
   icon,
   small,
   busy,
+  cramped,
   disabled,
   className,
   ...rest
 }: Props): ReactElement {
   const [fill, tone] = KINDS[kind];
+  const dropped = isLargeText() && icon ? cramped : undefined;
   return (
     <Tap
+      aria-label={dropped === 'label' ? label : undefined}
       {...rest}
       disabled={disabled || busy}
       aria-busy={busy}
@@ -47,11 +52,19 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (
-        icon && <Icon name={icon} size={18} tone={tone} />
+        icon && dropped !== 'icon' && <Icon name={icon} size={dropped ? 28 : 18} tone={tone} />
       )}
-      <Text variant={small ? 'label' : 'callout'} weight="semibold" tone={tone} className="shrink text-center">
-        {label}
-      </Text>
+      {dropped !== 'label' && (
+        <Text
+          variant={small ? 'label' : 'callout'}
+          weight="semibold"
+          tone={tone}
+          maxFontSizeMultiplier={1.6}
+          className="shrink text-center"
+        >
+          {label}
+        </Text>
+      )}
     </Tap>
   );
 }

@@ -24,12 +24,12 @@ export function Chip({ label, selected = false, icon, trailingIcon, className, .
     >
       <View
         className={clsx(
-          'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
+          'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-[26px] border px-3.5',
           selected ? 'border-accent bg-tint' : 'border-recess bg-recess',
         )}
       >
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Text variant="label" tone={tone} numberOfLines={1} className="shrink">
+        <Text variant="label" tone={tone} numberOfLines={2} className="shrink">
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={14} tone={selected ? 'link' : 'muted'} />}

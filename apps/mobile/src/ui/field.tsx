@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { colors, lettering } from '@/theme';
+import { colors, lettering, MOST_TEXT_SCALE } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -63,7 +63,7 @@ export function Field({
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MOST_TEXT_SCALE}
           {...input}
           onFocus={(event) => {
             setFocused(true);

@@ -1,10 +1,10 @@
 import type { PhotoSize } from '@haabaan/core/listing';
 import { clsx } from 'clsx';
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { photoAddress } from '@/api/listings';
-import { useOnline } from '@/lib';
+import { onOnlineChange } from '@/lib';
 import { Icon } from './icon';
 
 interface Props {
@@ -18,13 +18,15 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A photo that fades in over its blurred copy. A large size that fails gives way to the card's, which may be cached. */
+/** A photo that fades in over a smaller copy. A large size that fails gives way to the card's, which may be cached. */
 export function Photo({ path, size = 'card', fit = 'cover', alt = '', className, style }: Props): ReactElement {
-  const online = useOnline();
-  // A failure offline says nothing of the same photo online.
   const [failures, setFailures] = useState<string[]>([]);
+  // A photo lost with the signal is asked for again when the signal returns.
+  useEffect(() => {
+    if (failures.length > 0) return onOnlineChange((online) => online && setFailures([]));
+  }, [failures]);
   const sizes = path ? [photoAddress(path, size), photoAddress(path, 'card')] : [];
-  const uri = sizes.find((address) => !failures.includes(`${online} ${address}`));
+  const uri = sizes.find((address) => !failures.includes(address));
   return (
     <View
       className={clsx('items-center justify-center overflow-hidden', fit === 'cover' && 'bg-recess', className)}
@@ -33,14 +35,14 @@ export function Photo({ path, size = 'card', fit = 'cover', alt = '', className,
       {path && uri ? (
         <Image
           source={{ uri }}
-          placeholder={{ uri: photoAddress(path, 'blur') }}
+          placeholder={{ uri: photoAddress(path, size === 'card' ? 'blur' : 'card') }}
           placeholderContentFit={fit}
           contentFit={fit}
           recyclingKey={path}
           cachePolicy="disk"
           transition={200}
           accessibilityLabel={alt}
-          onError={() => setFailures([...failures, `${online} ${uri}`])}
+          onError={() => setFailures([...failures, uri])}
           style={StyleSheet.absoluteFill}
         />
       ) : (

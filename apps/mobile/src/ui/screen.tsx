@@ -1,16 +1,15 @@
 import { clsx } from 'clsx';
 import { router, useIsFocused } from 'expo-router';
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '@/i18n';
 import { useDesktop, useOnline, useTabsClearance } from '@/lib';
 import { metrics } from '@/theme';
 import { IconButton } from './button';
+import { useScreenFocus } from './focus';
+import { mark } from './mark';
 import { Text } from './text';
-
-// The website's style sheet finds screens by this.
-const SCREEN_MARK = Platform.OS === 'web' && { dataSet: { screen: '' } };
 
 /** Goes back, or to `fallback` when this screen was opened by a link. */
 export function goBack(fallback = '/'): void {
@@ -58,18 +57,22 @@ export function Screen({
   const clearance = useTabsClearance();
   const column = { maxWidth: { narrow: metrics.narrowPage, wide: metrics.widePage, full: undefined }[width] };
 
+  const root = useRef<View>(null);
+  useScreenFocus(root, focused);
+
   useEffect(() => {
     if (Platform.OS === 'web' && focused) document.title = `${title} · ${t('common.appName')}`;
   }, [focused, title, t]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View {...SCREEN_MARK} className="flex-1 bg-page" style={{ paddingTop: bare ? 0 : top }}>
+      <View ref={root} {...mark('screen')} className="flex-1 bg-page" style={{ paddingTop: bare ? 0 : top }}>
         {!bare && (
           <View
+            {...mark('heading')}
             className={clsx(
-              'min-h-14 w-full flex-row items-center gap-1 self-center px-4 pb-2',
-              desktop ? 'pt-6' : 'pt-2',
+              'w-full flex-row items-center gap-1 self-center px-4 pb-2',
+              desktop ? 'min-h-[76px] pt-6' : 'min-h-[60px] pt-2',
             )}
             style={column}
           >

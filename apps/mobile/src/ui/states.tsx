@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useT } from '@/i18n';
 import { useOnline } from '@/lib';
-import { colors } from '@/theme';
+import { colors, isLargeText } from '@/theme';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -63,9 +63,15 @@ interface NoticeProps extends PropsWithChildren {
 export function Notice({ icon, message, kind = 'info', className, children }: NoticeProps): ReactElement {
   const [fill, tone] = NOTICES[kind];
   return (
-    <View className={clsx('flex-row items-center gap-3 rounded-control py-1.5 pl-4 pr-2', fill, className)}>
+    <View
+      className={clsx(
+        'flex-row flex-wrap items-center justify-end gap-x-3 rounded-control py-1.5 pl-4 pr-2',
+        fill,
+        className,
+      )}
+    >
       <Icon name={icon} tone={tone} />
-      <Text variant="label" className="flex-1 py-1.5">
+      <Text variant="label" className={clsx('flex-1 py-1.5', isLargeText() && 'min-w-[70%]')}>
         {message}
       </Text>
       {children}

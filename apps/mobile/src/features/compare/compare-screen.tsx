@@ -4,21 +4,27 @@ import { hasBedrooms } from '@haabaan/core/vocabulary';
 import { clsx } from 'clsx';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { listingPath } from '@/features/listings';
 import { FEWEST_COMPARED, MOST_COMPARED, useSaved } from '@/features/saved';
 import { useFormats, useLanguage, useT } from '@/i18n';
+import { useDesktop } from '@/lib';
+import { isLargeText } from '@/theme';
 import { Blank, Photo, Screen, Tap, Text } from '@/ui';
 
 const UNKNOWN = '–';
+const LARGE_TEXT_COLUMN = 190;
 
 function ColumnHead({ listing }: { listing: ListingCard }): ReactElement {
   const t = useT();
   const formats = useFormats();
   const gone = listing.status === 'inactive';
   return (
-    <Tap still href={listingPath(listing.id)} className="flex-1 gap-2 rounded-control">
-      <Photo path={listing.photos[0]} className={clsx('aspect-[3/2] w-full rounded-control', gone && 'opacity-40')} />
+    <Tap still href={listingPath(listing.id)} className="gap-2 rounded-control">
+      <Photo
+        path={listing.photos[0]}
+        className={clsx('aspect-[3/2] max-h-56 w-full rounded-control', gone && 'opacity-40')}
+      />
       <Text variant="label" weight="semibold" numberOfLines={3}>
         {formats.title(listing)}
       </Text>
@@ -31,42 +37,85 @@ function ColumnHead({ listing }: { listing: ListingCard }): ReactElement {
   );
 }
 
-/** Each label sits above its row, which leaves a phone's whole width to three columns. */
+type Value = string | string[] | null;
+
+/** An amount over its unit, so that three fit across a phone and line up. */
+function Amount({ text }: { text: string }): ReactElement {
+  const desktop = useDesktop();
+  const [amount, ...unit] = text.split(' ');
+  return (
+    <Text variant={desktop ? 'heading' : 'label'} weight="semibold">
+      {amount}
+      <Text variant={desktop ? 'label' : 'caption'} tone="muted">
+        {`${desktop ? ' ' : '\n'}${unit.join(' ')}`}
+      </Text>
+    </Text>
+  );
+}
+
+function Cell({ value, money }: { value: Value; money?: boolean }): ReactElement {
+  const lines = [value ?? []].flat();
+  return (
+    <View role="cell" className="flex-1 gap-1.5">
+      {lines.length === 0 && (
+        <Text variant="label" tone="muted">
+          {UNKNOWN}
+        </Text>
+      )}
+      {lines.map((line) =>
+        money ? (
+          <Amount key={line} text={line} />
+        ) : (
+          <Text key={line} variant="label">
+            {line}
+          </Text>
+        ),
+      )}
+    </View>
+  );
+}
+
+/** On a phone each label sits above its row, which leaves the whole width to three columns. */
 function Table({ listings }: { listings: ListingCard[] }): ReactElement {
   const t = useT();
   const formats = useFormats();
   const language = useLanguage();
-  const rows: [string, (listing: ListingCard) => string | null][] = [
-    [t('compare.price'), formats.price],
-    [t('compare.pricePerArea'), formats.pricePerArea],
+  const desktop = useDesktop();
+  const rows: [label: string, valueOf: (listing: ListingCard) => Value, money?: boolean][] = [
+    [t('compare.price'), formats.price, true],
+    [t('compare.pricePerArea'), (listing) => (listing.areaM2 ? formats.pricePerArea(listing) : null), true],
     [t('compare.beds'), formats.bedrooms],
     [
       t('compare.baths'),
       ({ bathrooms, type }) => (bathrooms && hasBedrooms(type) ? t('home.baths', { count: bathrooms }) : null),
     ],
     [t('compare.area'), ({ areaM2 }) => (areaM2 ? formats.area(areaM2) : null)],
-    [t('compare.facilities'), ({ facilities }) => facilities.map((name) => t(`home.${name}`)).join('\n')],
+    [t('compare.facilities'), ({ facilities }) => facilities.map((name) => t(`home.${name}`))],
     [t('compare.city'), ({ city }) => placeName(city, language)],
   ];
+  const row = clsx('flex-row flex-wrap', desktop ? 'gap-x-5' : 'gap-x-2');
+  const side = desktop ? 'w-36' : 'w-full';
   return (
-    <View role="table" aria-label={t('compare.title')} className="rounded-card bg-card px-3">
-      <View role="row" className="flex-row flex-wrap">
-        <View role="cell" className="h-3 w-full" />
+    <View
+      role="table"
+      aria-label={t('compare.title')}
+      className={clsx('flex-1 rounded-card bg-card', desktop ? 'px-5 pt-5' : 'px-3 pt-3')}
+    >
+      <View role="row" className={clsx(row, 'pb-3')}>
+        <View role="cell" className={side} />
         {listings.map((listing) => (
-          <View key={listing.id} role="columnheader" className="flex-1 px-1 pb-3">
+          <View key={listing.id} role="columnheader" className="flex-1">
             <ColumnHead listing={listing} />
           </View>
         ))}
       </View>
-      {rows.map(([label, valueOf]) => (
-        <View key={label} role="row" className="flex-row flex-wrap border-t border-line py-3">
-          <Text role="rowheader" variant="note" tone="muted" className="w-full px-1 pb-1">
+      {rows.map(([label, valueOf, money]) => (
+        <View key={label} role="row" className={clsx(row, 'items-baseline gap-y-1 border-t border-line py-3')}>
+          <Text role="rowheader" variant="note" tone="muted" className={side}>
             {label}
           </Text>
           {listings.map((listing) => (
-            <Text key={listing.id} role="cell" variant="label" className="flex-1 px-1">
-              {valueOf(listing) || UNKNOWN}
-            </Text>
+            <Cell key={listing.id} value={valueOf(listing)} money={money} />
           ))}
         </View>
       ))}
@@ -82,9 +131,15 @@ export function CompareScreen(): ReactElement {
     .flatMap((id) => items.get(id)?.listing ?? [])
     .slice(0, MOST_COMPARED);
   return (
-    <Screen title={t('compare.title')} back="/saved" scroll>
+    <Screen title={t('compare.title')} back="/saved" width="wide" scroll>
       {listings.length >= FEWEST_COMPARED ? (
-        <Table listings={listings} />
+        <ScrollView
+          horizontal
+          className="grow-0"
+          contentContainerStyle={{ width: '100%', minWidth: isLargeText() ? LARGE_TEXT_COLUMN * listings.length : 0 }}
+        >
+          <Table listings={listings} />
+        </ScrollView>
       ) : (
         <Blank
           icon="git-compare-outline"

@@ -49,7 +49,11 @@ function MemberThreads({ memberId }: { memberId: string }): ReactElement {
   const start = { label: t('concierge.newChat'), disabled: !online, busy: opening, onPress: () => open() };
   const empty = threads?.length === 0;
   return (
-    <Screen scroll title={t('tabs.concierge')} actions={!empty && <Button small icon="add" {...start} />}>
+    <Screen
+      scroll
+      title={t('tabs.concierge')}
+      actions={!empty && <Button small icon="add" cramped="label" {...start} />}
+    >
       <View className="grow gap-2">
         {!online && <Notice icon="cloud-offline-outline" message={t('concierge.offline')} />}
         {query.isError && online && <RetryRow onRetry={query.refetch} />}

@@ -7,7 +7,7 @@ import { useSite } from '@/api/listings';
 import { useAskConcierge } from '@/features/concierge';
 import { listingPath } from '@/features/listings';
 import { translate, useFormats, useLanguage, useT } from '@/i18n';
-import { useOnline } from '@/lib';
+import { useDesktop, useOnline } from '@/lib';
 import { Button, IconButton, showToast } from '@/ui';
 import { openSource, shareLink } from './outward';
 
@@ -24,7 +24,7 @@ export function ShareButton({ listing }: { listing: ListingCard }): ReactElement
   const title = `${formats.price(listing)} · ${formats.title(listing)}`;
   return (
     <IconButton
-      kind="overlay"
+      kind={useDesktop() ? 'filled' : 'overlay'}
       icon={Platform.OS === 'android' ? 'share-social-outline' : 'share-outline'}
       label={t('detail.share')}
       onPress={() => void shareLink(title, url).catch(() => showToast(url, { durationMs: 15_000 }))}
@@ -44,6 +44,7 @@ export function MainActions({ listing, stacked }: { listing: ListingCard; stacke
       <Button
         kind="secondary"
         icon="chatbubble-outline"
+        cramped="icon"
         label={t(stacked || !url ? 'detail.askAbout' : 'detail.ask')}
         aria-label={t('detail.askAbout')}
         disabled={!online}
@@ -54,6 +55,7 @@ export function MainActions({ listing, stacked }: { listing: ListingCard; stacke
         <Button
           kind={listing.status === 'active' ? 'primary' : 'secondary'}
           icon="open-outline"
+          cramped="icon"
           label={t('detail.viewAtSource')}
           disabled={!online}
           className={size}

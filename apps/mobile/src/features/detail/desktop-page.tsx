@@ -37,7 +37,7 @@ export function DesktopPage({ listing, query, onOpenPhoto }: PageProps): ReactEl
                   <Headline listing={listing} />
                 </View>
                 <ShareButton listing={listing} />
-                <Heart listing={listing} />
+                <Heart kind="filled" listing={listing} />
               </View>
               <KeyFacts listing={listing} />
             </View>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Price } from '@/features/listings';
 import { useFormats, useT } from '@/i18n';
 import { useDesktop } from '@/lib';
+import { isLargeText } from '@/theme';
 import { Icon, Text, type IconName } from '@/ui';
 
 interface Props {
@@ -93,7 +94,14 @@ export function KeyFacts({ listing }: Props): ReactElement {
       {facts
         .filter(({ shown }) => shown)
         .map(({ icon, name, value }, index) => (
-          <View key={icon} accessible className={clsx('grow items-center px-1.5', index > 0 && 'border-l border-line')}>
+          <View
+            key={icon}
+            accessible
+            className={clsx(
+              'grow items-center px-1.5',
+              isLargeText() ? 'min-w-[50%]' : index > 0 && 'border-l border-line',
+            )}
+          >
             <Icon name={icon} tone="muted" />
             <View className="min-h-8 justify-center">
               <Text

@@ -22,7 +22,10 @@ export function Ruled({ children }: PropsWithChildren): ReactElement {
       {Children.toArray(children).map((row, index) => (
         <View
           key={index}
-          className={clsx('min-h-12 flex-row items-center gap-3 py-2.5', index > 0 && 'border-t border-line')}
+          className={clsx(
+            'min-h-12 flex-row flex-wrap items-center gap-x-3 py-2.5',
+            index > 0 && 'border-t border-line',
+          )}
         >
           {row}
         </View>

@@ -31,7 +31,13 @@ export function PhonePage({ listing, query, onOpenPhoto }: PageProps): ReactElem
         style={{ paddingTop: top, height: top + BAR_HEIGHT }}
       >
         <IconButton kind="overlay" icon="chevron-back" label={t('common.back')} onPress={() => goBack()} />
-        <Text weight="semibold" numberOfLines={1} aria-hidden className="pointer-events-none flex-1">
+        <Text
+          weight="semibold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+          aria-hidden
+          className="pointer-events-none flex-1"
+        >
           {solid ? formats.price(listing) : ''}
         </Text>
         <ShareButton listing={listing} />

@@ -25,10 +25,10 @@ export function PriceHistory({ history }: { history: Step[] }): ReactElement {
       : index === 0 && t(history.length > 1 ? 'detail.firstPrice' : 'detail.samePrice');
     return (
       <Fragment key={index}>
-        <Text variant="callout" tone="muted" className="flex-1">
+        <Text variant="callout" tone="muted" className="grow">
           {formats.date(step.at)}
         </Text>
-        <View className="items-end">
+        <View className="ml-auto shrink items-end">
           <Text variant="callout" weight="semibold">
             {formats.price(step)}
           </Text>

@@ -61,7 +61,7 @@ export function Provenance({ listing }: { listing: ListingCard }): ReactElement 
               <Text variant="callout" tone="muted">
                 {name}
               </Text>
-              <Text variant="callout" selectable className="flex-1 text-right">
+              <Text variant="callout" selectable className="shrink grow text-right">
                 {value}
               </Text>
             </Fragment>

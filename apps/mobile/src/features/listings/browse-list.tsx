@@ -2,11 +2,11 @@ import type { ListingCard } from '@haabaan/core/listing';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { useT } from '@/i18n';
-import { useOnline, useTabsClearance } from '@/lib';
-import { colors } from '@/theme';
-import { Loading, RetryRow } from '@/ui';
+import { useDesktop, useOnline, useTabsClearance } from '@/lib';
+import { colors, textScale } from '@/theme';
+import { Loading, mark, RetryRow } from '@/ui';
 import { HomeCard } from './home-card';
 import { PullToRefresh } from './pull-to-refresh';
 
@@ -36,6 +36,9 @@ const NARROWEST_CELL = 296;
 // Half the gap between cards: each cell and the list itself are padded by it, since FlashList ignores `gap`.
 const HALF_GAP = 8;
 
+const columnsIn = (width: number): number =>
+  Math.max(1, Math.floor((width - 2 * HALF_GAP) / (NARROWEST_CELL * Math.min(textScale(), 1.5))));
+
 function Placeholders({ columns }: { columns: number }): ReactElement {
   const t = useT();
   return (
@@ -62,7 +65,9 @@ export function BrowseList({ listings, query, empty, header, renderCard, subject
   const t = useT();
   const online = useOnline();
   const clearance = useTabsClearance();
-  const [columns, setColumns] = useState(1);
+  // A phone's list is as wide as the window. A desktop's waits to be measured, or its cards would jump into columns.
+  const [desktop, window] = [useDesktop(), useWindowDimensions()];
+  const [columns, setColumns] = useState(desktop ? 0 : columnsIn(window.width));
   const failed = query.isError && !query.isFetching && online;
   const list = useRef<FlashListRef<ListingCard>>(null);
   useScrollToTop(list);
@@ -88,38 +93,39 @@ export function BrowseList({ listings, query, empty, header, renderCard, subject
 
   return (
     <View
+      {...mark('cells')}
       className="flex-1"
-      onLayout={({ nativeEvent: { layout } }) =>
-        setColumns(Math.max(1, Math.floor((layout.width - 2 * HALF_GAP) / NARROWEST_CELL)))
-      }
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setColumns(columnsIn(layout.width))}
     >
-      <FlashList
-        ref={list}
-        testID="browse-list"
-        data={listings}
-        numColumns={columns}
-        keyExtractor={(listing) => listing.id}
-        renderItem={({ item }) => (
-          <View className="grow" style={{ padding: HALF_GAP }}>
-            {renderCard ? renderCard(item) : <HomeCard listing={item} />}
-          </View>
-        )}
-        ListHeaderComponent={
-          <View style={{ paddingHorizontal: HALF_GAP }}>
-            {header}
-            {failed && !query.isFetchNextPageError && <RetryRow onRetry={query.refetch} className="my-2" />}
-          </View>
-        }
-        ListEmptyComponent={blank}
-        ListFooterComponent={footer}
-        onEndReached={() => setEndSeen(end)}
-        onEndReachedThreshold={2}
-        drawDistance={600}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: HALF_GAP, paddingBottom: clearance }}
-      />
+      {columns > 0 && (
+        <FlashList
+          ref={list}
+          testID="browse-list"
+          data={listings}
+          numColumns={columns}
+          keyExtractor={(listing) => listing.id}
+          renderItem={({ item, index }) => (
+            <View {...mark('cell', index)} className="grow" style={{ padding: HALF_GAP }}>
+              {renderCard ? renderCard(item) : <HomeCard listing={item} />}
+            </View>
+          )}
+          ListHeaderComponent={
+            <View style={{ paddingHorizontal: HALF_GAP }}>
+              {header}
+              {failed && !query.isFetchNextPageError && <RetryRow onRetry={query.refetch} className="my-2" />}
+            </View>
+          }
+          ListEmptyComponent={blank}
+          ListFooterComponent={footer}
+          onEndReached={() => setEndSeen(end)}
+          onEndReachedThreshold={2}
+          drawDistance={600}
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingHorizontal: HALF_GAP, paddingBottom: clearance }}
+        />
+      )}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Platform, Pressable, ScrollView, View } from 'react-native';
 import { useT } from '@/i18n';
 import { useDesktop } from '@/lib';
-import { IconButton, Photo, Text } from '@/ui';
+import { IconButton, mark, Photo, Text } from '@/ui';
 
 interface Props {
   photos: string[];
@@ -36,7 +36,8 @@ export function Carousel({ photos, title, onPress, hero }: Props): ReactElement 
 
   return (
     <View
-      className={clsx('flex-1', desktop && 'group')}
+      {...mark('ringed')}
+      className={clsx('flex-1', desktop && 'group', !hero && 'rounded-t-card')}
       onPointerEnter={() => setReached(true)}
       onTouchStart={({ nativeEvent }) => {
         setReached(true);
@@ -82,7 +83,7 @@ export function Carousel({ photos, title, onPress, hero }: Props): ReactElement 
             hero && !desktop ? 'bottom-10' : 'bottom-3',
           )}
         >
-          <Text variant="caption" weight="semibold">{`${index + 1}/${pages.length}`}</Text>
+          <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.4}>{`${index + 1}/${pages.length}`}</Text>
         </View>
       )}
     </View>

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { memo, useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormats, useT } from '@/i18n';
+import { isLargeText } from '@/theme';
 import { Icon, Photo, Tap, Text } from '@/ui';
 import { Carousel } from './carousel';
 import { Facts, Price } from './facts';
@@ -29,6 +30,8 @@ export const HomeCard = memo(function HomeCard({ listing, corner, note, onPress,
   const Heart = useContext(HeartSlot);
   const active = listing.status === 'active';
   const title = formats.title(listing);
+  const large = isLargeText();
+  const lines = large ? 2 : 1;
   const open = onPress ?? (() => router.push(listingPath(listing.id)));
   return (
     <View testID="listing-card" className="grow overflow-hidden rounded-card bg-card">
@@ -47,7 +50,7 @@ export const HomeCard = memo(function HomeCard({ listing, corner, note, onPress,
           active ? 'bg-black/60' : 'bg-outline',
         )}
       >
-        <Text variant="caption" weight="semibold">
+        <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.4}>
           {active ? `${t(`home.${listing.type}`)} · ${t(`home.for_${listing.deal}`)}` : t('home.unavailable')}
         </Text>
       </View>
@@ -57,27 +60,27 @@ export const HomeCard = memo(function HomeCard({ listing, corner, note, onPress,
         onPress={open}
         className="grow gap-1 rounded-b-card p-4 pt-3 web:hover:bg-recess/50"
       >
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <Price listing={listing} variant="title" />
+        <Price listing={listing} variant="title" />
+        <Text variant="callout" tone={active ? 'ink' : 'muted'} numberOfLines={lines}>
+          {title}
+        </Text>
+        <View className={clsx(!large && 'flex-row items-baseline gap-2')}>
+          <Text variant="label" tone="muted" numberOfLines={lines} className="shrink grow">
+            {formats.place(listing)}
+          </Text>
           {listing.deal === 'sale' && !!listing.areaM2 && (
             <Text variant="caption" tone="muted">
               {formats.pricePerArea(listing)}
             </Text>
           )}
         </View>
-        <Text variant="callout" tone={active ? 'ink' : 'muted'} numberOfLines={1}>
-          {title}
-        </Text>
-        <Text variant="label" tone="muted" numberOfLines={1}>
-          {formats.place(listing)}
-        </Text>
         <View className="grow gap-1 py-1">
           <Facts listing={listing} />
           {note}
         </View>
         <View className="flex-row items-center gap-1.5">
           {active && <Icon name="checkmark-circle-outline" size={14} tone="muted" />}
-          <Text variant="caption" tone="muted" numberOfLines={1} className="flex-1">
+          <Text variant="caption" tone="muted" numberOfLines={lines} className="flex-1">
             {`${formats.checked(listing.lastCheckedAt)} · ${listing.sourcePortal}`}
           </Text>
         </View>

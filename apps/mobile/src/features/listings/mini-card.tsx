@@ -26,7 +26,7 @@ export function MiniCard({ listing, trailing }: { listing: ListingCard; trailing
         <Photo path={listing.photos[0]} className={clsx('w-24', !active && 'opacity-40')} />
         <View className="flex-1 justify-center gap-0.5 px-3 py-2">
           <Price listing={listing} variant="heading" />
-          <Text variant="note" numberOfLines={1}>
+          <Text variant="note" numberOfLines={2}>
             {active ? facts.join(' · ') : t('home.unavailable')}
           </Text>
           <Text variant="note" tone="muted" numberOfLines={1}>

@@ -2,13 +2,13 @@ import type { ListingFilters } from '@haabaan/core/filters';
 import type { ListingCard } from '@haabaan/core/listing';
 import type { Cluster } from '@haabaan/core/map';
 import { FlashList } from '@shopify/flash-list';
-import { useContext, type ReactElement } from 'react';
+import { useContext, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useListingsWithin } from '@/api/map';
 import { HeartSlot, MiniCard } from '@/features/listings';
 import { useT } from '@/i18n';
 import { useOnline } from '@/lib';
-import { IconButton, Loading, Notice, RetryRow, Text } from '@/ui';
+import { IconButton, Loading, Notice, mark, RetryRow, Text, usePopoverFocus } from '@/ui';
 
 interface Props {
   filters: ListingFilters;
@@ -27,6 +27,8 @@ export function HomesAtPin({ filters, cluster, onClose }: Props): ReactElement {
   const Heart = useContext(HeartSlot);
   const query = useListingsWithin(filters, cluster.bounds);
   const homes = query.data;
+  const popover = useRef<View>(null);
+  usePopoverFocus(popover, onClose);
   const close = <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />;
   const loadMore = (): void => void (query.hasNextPage && !query.isFetching && query.fetchNextPage());
   const failure = query.isError && <RetryRow onRetry={homes ? loadMore : query.refetch} />;
@@ -71,12 +73,20 @@ export function HomesAtPin({ filters, cluster, onClose }: Props): ReactElement {
           </Text>
           {close}
         </View>
-        <View className="shrink" style={{ height: ROW_HEIGHT * Math.min(homes.length, MOST_ROWS_SHOWN) }}>
+        <View
+          {...mark('cells')}
+          className="shrink"
+          style={{ height: ROW_HEIGHT * Math.min(homes.length, MOST_ROWS_SHOWN) }}
+        >
           <FlashList
             testID="homes-at-pin"
             data={homes}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <View className="px-2 pb-2">{card(item)}</View>}
+            renderItem={({ item, index }) => (
+              <View {...mark('cell', index)} className="px-2 pb-2">
+                {card(item)}
+              </View>
+            )}
             onEndReached={loadMore}
             onEndReachedThreshold={3}
             ListFooterComponent={failure || null}
@@ -86,6 +96,8 @@ export function HomesAtPin({ filters, cluster, onClose }: Props): ReactElement {
     );
   }
   return (
-    <View className="w-full max-w-md shrink overflow-hidden rounded-card border border-outline bg-card">{content}</View>
+    <View ref={popover} className="w-full max-w-md shrink overflow-hidden rounded-card border border-outline bg-card">
+      {content}
+    </View>
   );
 }

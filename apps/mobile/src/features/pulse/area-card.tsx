@@ -4,16 +4,21 @@ import type { AreaPulse, Figures } from '@haabaan/core/pulse';
 import { DEALS, type Deal } from '@haabaan/core/vocabulary';
 import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useT } from '@/i18n';
+import { isLargeText, textScale, typeScale, type TypeStep } from '@/theme';
 import { Icon, Tap, Text } from '@/ui';
 import { areaPath } from './address';
 import { PriceChart } from './charts';
 import { Change, MixNote } from './parts';
 import { usePhrases } from './phrases';
 
-/** Nine digits do not fit half a small phone at the usual size. */
-const LONG_PRICE = 100_000_000;
+/** The largest type in which a price fits half a card. A digit or comma takes a little over half the type's size. */
+function stepFor(price: string, windowWidth: number): TypeStep {
+  const room = Math.min(windowWidth, 380) / 2 - 58;
+  const fits = (step: TypeStep): boolean => price.length * 0.55 * typeScale[step][0] * textScale() <= room;
+  return isLargeText() ? 'title' : ((['title', 'heading', 'body'] as const).find(fits) ?? 'label');
+}
 
 interface TileProps {
   deal: Deal;
@@ -25,6 +30,7 @@ interface TileProps {
 function DealTile({ deal, figures, selected, onPress }: TileProps): ReactElement {
   const t = useT();
   const phrases = usePhrases();
+  const { width } = useWindowDimensions();
   const { medianPriceThb: median, changePct, listingCount, newCount } = figures;
   return (
     <Tap
@@ -33,7 +39,8 @@ function DealTile({ deal, figures, selected, onPress }: TileProps): ReactElement
       aria-checked={selected}
       onPress={onPress}
       className={clsx(
-        'flex-1 rounded-control border px-2.5 py-2',
+        'rounded-control border px-2.5 py-2',
+        !isLargeText() && 'flex-1',
         selected ? 'border-accent bg-tint' : 'border-line web:hover:bg-recess',
       )}
     >
@@ -46,7 +53,9 @@ function DealTile({ deal, figures, selected, onPress }: TileProps): ReactElement
         </Text>
       ) : (
         <>
-          <Text variant={median < LONG_PRICE ? 'title' : 'heading'}>{withSeparators(median)}</Text>
+          <Text variant={stepFor(withSeparators(median), width)} weight="semibold">
+            {withSeparators(median)}
+          </Text>
           <Text variant="caption" tone="muted">
             {t(`pulse.unit_${deal}`)}
           </Text>
@@ -87,7 +96,7 @@ export function AreaCard({ area, week }: { area: AreaPulse; week?: BangkokDay })
         </Text>
         <Icon name="chevron-forward" size={18} tone="muted" />
       </Tap>
-      <View role="radiogroup" aria-label={t('pulse.charted')} className="flex-row gap-2">
+      <View role="radiogroup" aria-label={t('pulse.charted')} className={clsx('gap-2', !isLargeText() && 'flex-row')}>
         {DEALS.map((each) => (
           <DealTile key={each} deal={each} figures={area[each]} selected={each === deal} onPress={() => choose(each)} />
         ))}

@@ -32,6 +32,7 @@ export function PulseScreen(): ReactElement {
         small
         kind="quiet"
         icon="star-outline"
+        cramped="label"
         label={t('pulse.chooseAreas')}
         className={desktop ? undefined : '-mr-3'}
         onPress={() => whenSignedIn(() => router.push('/pulse/favourites'))}

@@ -33,7 +33,13 @@ export function QuartileBar({ low, median, high, price }: Props): ReactElement {
       aria-label={t('pulse.bandInWords', { low: baht(low), high: baht(high) })}
       className="gap-1"
     >
-      <Text variant="caption" weight="semibold" className="w-1/3 text-center" style={{ marginLeft: `${labelLeft}%` }}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        maxFontSizeMultiplier={1.3}
+        className="w-1/3 text-center"
+        style={{ marginLeft: `${labelLeft}%` }}
+      >
         {t(price === undefined ? 'pulse.median' : 'pulse.thisHome')}
       </Text>
       <View className="h-5 justify-center">
@@ -49,7 +55,14 @@ export function QuartileBar({ low, median, high, price }: Props): ReactElement {
       </View>
       <View className="flex-row justify-between">
         {[low, high].map((value, index) => (
-          <Text key={index} variant="note" tone="muted" className="text-center" style={{ width: `${2 * INSET}%` }}>
+          <Text
+            key={index}
+            variant="note"
+            tone="muted"
+            maxFontSizeMultiplier={1.4}
+            className="text-center"
+            style={{ width: `${2 * INSET}%` }}
+          >
             {withSeparators(value)}
           </Text>
         ))}

@@ -31,12 +31,18 @@ function save(listing: ListingCard): void {
 }
 
 /** It follows one listing only, so a tap redraws no other card. */
-export function Heart({ listing }: { listing: ListingCard }): ReactElement {
+export function Heart({
+  listing,
+  kind = 'overlay',
+}: {
+  listing: ListingCard;
+  kind?: 'overlay' | 'filled';
+}): ReactElement {
   const t = useT();
   const saved = useSaved((view) => view.items.has(listing.id));
   return (
     <IconButton
-      kind="overlay"
+      kind={kind}
       icon={saved ? 'heart' : 'heart-outline'}
       tone={saved ? 'heart' : 'ink'}
       label={t(saved ? 'saved.remove' : 'saved.save')}

@@ -42,6 +42,7 @@ function MemberSaved(): ReactElement {
     <Button
       small
       kind="quiet"
+      cramped="label"
       className="-mr-3"
       icon={chosen ? undefined : 'git-compare-outline'}
       label={t(chosen ? 'common.cancel' : 'saved.select')}

@@ -14,7 +14,7 @@ export function SelectionTray({ ids }: { ids: string[] }): ReactElement {
       className="mx-4 mt-2 flex-row items-center gap-3 rounded-card border border-line bg-card p-2 pl-4"
       style={{ marginBottom: useTabsClearance() }}
     >
-      <Text variant="label" aria-live="polite" className="flex-1">
+      <Text variant="label" aria-live="polite" maxFontSizeMultiplier={1.4} className="flex-1">
         {ids.length < FEWEST_COMPARED ? t('saved.choose') : t('saved.chosen', { count: ids.length })}
       </Text>
       <Button

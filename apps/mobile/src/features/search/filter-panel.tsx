@@ -36,7 +36,7 @@ export function useFilterPanel({ filters, onChange }: FieldsProps): [ReactElemen
             onPress={() => setDraft(Object.assign({ ...draft }, ...sections.map((section) => CLEARED[section])))}
           />
           <Button
-            className="flex-1"
+            className="flex-1 !px-3"
             disabled={!valid}
             label={valid && count !== undefined ? t('filters.applyCount', { count }) : t('filters.apply')}
             onPress={() => {

@@ -25,7 +25,7 @@ export function PortalTicker(): ReactElement {
 
   const copies = lap > 0 ? Math.ceil(window.width / lap) + 1 : 1;
   return (
-    <View className="h-11 flex-1 flex-row items-center">
+    <View testID="ticker" className="h-11 flex-1 flex-row items-center">
       <Text variant="caption" tone="muted" className="pr-1">
         {t('search.sources')}
       </Text>

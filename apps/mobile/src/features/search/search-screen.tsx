@@ -1,6 +1,6 @@
 import { NO_FILTERS, type ListingFilters } from '@haabaan/core/filters';
 import { clsx } from 'clsx';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSite } from '@/api/listings';
 import { AiSearchBox, InterpretationHeader } from '@/features/ai-search';
@@ -10,7 +10,7 @@ import { ResultsMap } from '@/features/map';
 import { SaveAsWatch } from '@/features/watches';
 import { useLanguage, useT } from '@/i18n';
 import { useDesktop, useTabsClearance } from '@/lib';
-import { Blank, Button, Icon, Screen, Text, useTopInset } from '@/ui';
+import { Blank, Button, focusInside, Icon, Loading, Screen, SkipLink, Text, useTopInset } from '@/ui';
 import { useFilterPanel } from './filter-panel';
 import { FilterButton, FilterRail } from './filter-rail';
 import { PortalTicker } from './portal-ticker';
@@ -18,9 +18,8 @@ import { useResults } from './results';
 import { useSearch } from './search-state';
 import { SortButton } from './sort-button';
 
-function SampleNotice(): ReactElement | null {
+function SampleNotice(): ReactElement {
   const t = useT();
-  if (!useSite().data?.sampleMarket) return null;
   return (
     <View className="flex-row items-center gap-1.5 pb-1">
       <Icon name="flask-outline" size={14} tone="warning" />
@@ -43,6 +42,8 @@ export function FindHomes(): ReactElement {
   const [panel, openPanel] = useFilterPanel(fields);
   const { listings, total, query } = useResults(search);
   const [mapChoice, setMapChoice] = useState<boolean>();
+  const site = useSite();
+  const map = useRef<View>(null);
   const mapShown = mapChoice ?? desktop;
   const narrowed = describeFilters({ ...filters, deal: null }, language).length > 0;
 
@@ -63,7 +64,7 @@ export function FindHomes(): ReactElement {
         <SortButton sort={sort} onChange={(next) => change({ sort: next })} />
         {desktop && <Button small kind="quiet" {...mapToggle} />}
       </View>
-      <SampleNotice />
+      {site.data?.sampleMarket && <SampleNotice />}
     </View>
   );
   const empty = narrowed ? (
@@ -76,13 +77,20 @@ export function FindHomes(): ReactElement {
   ) : (
     <Blank icon="home-outline" title={t('search.noneYet')} message={t('search.noneYetHint')} />
   );
+  // On a first visit the list waits to hear whether the sample notice goes above it.
+  const list =
+    site.isLoading && query.isPending ? (
+      <Loading />
+    ) : (
+      <BrowseList subject={JSON.stringify(search)} listings={listings} query={query} header={header} empty={empty} />
+    );
 
   return (
     <Screen bare width="full" title={t('tabs.search')}>
       <View className="border-b border-line pb-1.5" style={{ paddingTop: top }}>
         <View className="flex-row items-center pl-4 pr-1">
           <PortalTicker />
-          {!desktop && <Button small kind="quiet" icon="pulse" label={t('tabs.pulse')} href="/pulse" />}
+          {!desktop && <Button small kind="quiet" icon="pulse" cramped="label" label={t('tabs.pulse')} href="/pulse" />}
         </View>
         <View className={desktop ? 'flex-row items-start pb-1.5' : 'gap-1.5'}>
           <View className={clsx('flex-row items-start gap-2 pl-4', desktop ? 'w-[36%] max-w-xl' : 'pr-4')}>
@@ -97,23 +105,16 @@ export function FindHomes(): ReactElement {
         </View>
       </View>
       <View className="flex-1 flex-row">
-        {(desktop || !mapShown) && (
-          <BrowseList
-            subject={JSON.stringify(search)}
-            listings={listings}
-            query={query}
-            header={header}
-            empty={empty}
-          />
-        )}
+        {desktop && mapShown && <SkipLink label={t('search.skipToMap')} onPress={() => focusInside(map)} />}
+        {(desktop || !mapShown) && list}
         {mapShown && (
-          <View className={desktop ? 'w-[36%] border-l border-line' : 'flex-1'}>
+          <View ref={map} className={desktop ? 'w-[36%] border-l border-line' : 'flex-1'}>
             {!desktop && <View className="px-4 pb-1">{header}</View>}
             <ResultsMap filters={filters} />
           </View>
         )}
       </View>
-      {!desktop && (
+      {!desktop && (mapShown || listings.length > 0) && (
         <View className="absolute self-center" style={{ bottom: clearance }}>
           <Button small className="!rounded-full !px-5" {...mapToggle} />
         </View>

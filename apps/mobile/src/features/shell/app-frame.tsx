@@ -8,6 +8,7 @@ import { useLanguage } from '@/i18n';
 import { useDesktop } from '@/lib';
 import { colors, typefaces } from '@/theme';
 import { ConfirmHost, GestureRoot, iconFont, ToastHost } from '@/ui';
+import { useKeys } from './keys';
 import { keepOfflineCopy } from './offline-copy';
 import { OfflineStrip } from './offline-strip';
 import { TopNavigation } from './top-navigation';
@@ -21,6 +22,7 @@ void SplashScreen.preventAutoHideAsync();
 export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const language = useLanguage();
   const desktop = useDesktop();
+  useKeys();
   const [loaded, failure] = useFonts(FONTS);
   const ready = loaded || !!failure;
 

@@ -10,7 +10,8 @@ export function UnknownPage(): ReactElement {
     <Screen title={t('shell.notFound')} back>
       <Blank
         icon="compass-outline"
-        title={t('shell.notFoundHint')}
+        title={t('shell.nothingHere')}
+        message={t('shell.notFoundHint')}
         action={{ label: t('shell.toSearch'), href: '/' }}
       />
     </Screen>

@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useT } from '@/i18n';
 import { useDesktop, useTabsOffset } from '@/lib';
-import { metrics } from '@/theme';
+import { colors, metrics } from '@/theme';
 import { Icon, PassThrough, Tap, Text } from '@/ui';
 import { TABS } from './destinations';
 
@@ -16,9 +17,13 @@ export function TabPill({ state, navigation }: BottomTabBarProps): ReactElement 
     <PassThrough
       role="navigation"
       aria-label={t('shell.navigation')}
-      className="absolute inset-x-4 items-center"
-      style={{ bottom }}
+      className="absolute inset-x-0 bottom-0 items-center px-4"
+      style={{ paddingBottom: bottom }}
     >
+      {/* Content fades out under the tabs instead of showing around them. */}
+      <View className="pointer-events-none absolute inset-x-0 -top-3 bottom-0">
+        <LinearGradient colors={[`${colors.page}00`, `${colors.page}F2`]} locations={[0, 0.7]} style={{ flex: 1 }} />
+      </View>
       <View
         role="tablist"
         className="w-full max-w-lg flex-row rounded-full border border-outline bg-card p-1"

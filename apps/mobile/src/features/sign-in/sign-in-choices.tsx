@@ -5,7 +5,7 @@ import { fetchSampleIdToken, useSignInOptions } from '@/api/account';
 import { signInWith, useGate } from '@/auth';
 import { useT } from '@/i18n';
 import { useOnline } from '@/lib';
-import { Button, FieldError, Loading, Notice, RetryRow, Text } from '@/ui';
+import { Button, FieldError, Notice, RetryRow, Text } from '@/ui';
 
 const GoogleButton = lazy(() => import('./google-button'));
 
@@ -24,7 +24,11 @@ export function SignInChoices(): ReactElement {
   const online = useOnline();
   const options = useSignInOptions();
   const attempt = useMutation({ mutationFn: attemptSignIn });
-  if (!options.data) return options.isError && online ? <RetryRow onRetry={options.refetch} /> : <Loading />;
+  const offline = !online && <Notice kind="warning" icon="cloud-offline-outline" message={t('signIn.offline')} />;
+  if (!options.data) {
+    if (offline) return offline;
+    return options.isError ? <RetryRow onRetry={options.refetch} /> : <Button busy label={t('common.loading')} />;
+  }
 
   const { googleClientId, sampleAccounts } = options.data;
   // The server names the website's client id. A phone's is part of its build.
@@ -42,7 +46,7 @@ export function SignInChoices(): ReactElement {
 
   return (
     <View className="gap-3">
-      {!online && <Notice kind="warning" icon="cloud-offline-outline" message={t('signIn.offline')} />}
+      {offline}
       {!!clientId && (
         <Suspense fallback={<Button disabled icon="logo-google" label={t('signIn.google')} />}>
           <GoogleButton

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSignInOptions } from '@/api/account';
 import { closeGate, useGate, useMemberId } from '@/auth';
 import { useT } from '@/i18n';
 import { Icon, Sheet, Text } from '@/ui';
@@ -11,6 +12,8 @@ export function SignInSheet(): ReactElement {
   const t = useT();
   const { open, expired } = useGate();
   const memberId = useMemberId();
+  // Asked for ahead, since a sheet that grows once it is open moves its buttons from under a finger.
+  useSignInOptions();
   useAccountUpkeep();
   useEffect(() => {
     if (open && memberId) closeGate();

@@ -3,7 +3,7 @@ import { isWithin, MAX_ZOOM, MIN_ZOOM } from '@haabaan/core/map';
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLanguage, useT } from '@/i18n';
-import { IconButton, Text } from '@/ui';
+import { IconButton, mark, Text } from '@/ui';
 import { PinBadge } from '../pin-badge';
 import type { MapSurfaceProps } from '../surface';
 import { SEA } from './outline-layer';
@@ -33,6 +33,7 @@ export function LeafletMap({ tileUrl, ...props }: MapSurfaceProps & { tileUrl: s
               variant={major ? 'note' : 'caption'}
               weight={major ? 'semibold' : 'regular'}
               tone={major ? 'ink' : 'muted'}
+              maxFontSizeMultiplier={1}
             >
               {text}
             </Text>
@@ -62,7 +63,7 @@ export function LeafletMap({ tileUrl, ...props }: MapSurfaceProps & { tileUrl: s
   }
 
   return (
-    <View className="flex-1">
+    <View {...mark('ringed')} className="flex-1">
       <div
         ref={element}
         role="group"
@@ -74,6 +75,7 @@ export function LeafletMap({ tileUrl, ...props }: MapSurfaceProps & { tileUrl: s
         <Text
           variant="caption"
           tone="muted"
+          maxFontSizeMultiplier={1.2}
           className="pointer-events-none absolute left-0 top-0 rounded-br-lg bg-page/70 px-2 py-0.5"
         >
           {t('map.credit')}

@@ -84,9 +84,9 @@ function AreaPage({ name }: { name: string }): ReactElement {
 
   const controls = (
     <>
-      <View className="flex-row items-center justify-between gap-4">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-4">
         <DealChoice />
-        <Text variant="note" tone="muted" className="shrink text-right">
+        <Text variant="note" tone="muted" className="shrink">
           {[area && phrases.within(area), t('pulseMethod.asking')].filter(Boolean).join(' · ')}
         </Text>
       </View>

@@ -3,6 +3,7 @@ import type { Figures } from '@haabaan/core/pulse';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormats, useT } from '@/i18n';
+import { isLargeText } from '@/theme';
 import { Text } from '@/ui';
 import { Panel } from '../parts';
 import { usePhrases } from '../phrases';
@@ -45,13 +46,16 @@ export function KeyFigures({ figures }: { figures: Figures }): ReactElement | nu
     <Panel>
       <View className="-m-2 flex-row flex-wrap">
         {tiles.map(([name, value, write, basis]) => (
-          <View key={name} accessible className="w-1/2 p-2">
+          <View key={name} accessible className={isLargeText() ? 'w-full p-2' : 'w-1/2 p-2'}>
             <Text variant="note" tone="muted">
               {t(`pulse.${name}`)}
             </Text>
-            <Text variant={value === null ? 'callout' : 'heading'} weight="semibold">
-              {value === null ? phrases.missing(figures) : write(value)}
-            </Text>
+            {/* As tall as a line of Thai, so that figures with and without a unit sit level. */}
+            <View className="min-h-[29px] justify-center">
+              <Text variant={value === null ? 'callout' : 'heading'} weight="semibold">
+                {value === null ? phrases.missing(figures) : write(value)}
+              </Text>
+            </View>
             <Text variant="caption" tone="muted">
               {basis}
             </Text>

@@ -36,8 +36,8 @@ export function Ranking({ title, rows }: { title: string; rows: RankedRow[] }): 
               aria-current={current || undefined}
               className="min-h-11 justify-center gap-1.5 rounded-control p-2 web:hover:bg-recess"
             >
-              <View className="flex-row items-center gap-2">
-                <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+              <View className="flex-row flex-wrap items-center gap-x-2">
+                <View className="shrink grow flex-row flex-wrap items-baseline gap-x-2">
                   <Text variant="label" weight="semibold" tone={current ? 'link' : 'ink'} className="shrink">
                     {name}
                   </Text>

@@ -1,0 +1,2 @@
+/** Only the website has keys to handle. */
+export function useKeys(): void {}
