@@ -78,7 +78,7 @@ test.each([
     await find('textbox').press('Enter');
     await review('ai-search', cards(page).first());
     if (!options.profile) await find('button', 'Map', 'แผนที่').click();
-    await find('button', '75K', '75K').press('Enter');
+    await page.getByTestId('results-map').getByRole('button', { name: /^7\dK/ }).first().press('Enter');
     await review('map', page.getByTestId('mini-card'));
 
     await visit('listing', `/listing/${villa.id}`, page.locator('.leaflet-container'));

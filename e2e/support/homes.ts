@@ -54,7 +54,7 @@ export async function advertiseVilla(server) {
   await ingest('2024-02-28', 80_000);
   await ingest('2024-03-01', 75_000);
   server.rentOut = () => ingest('2024-03-03', 75_000, 'rented');
-  const { body } = await server.call('GET', '/listings?priceMin=75000&deal=rent');
+  const { body } = await server.call('GET', '/listings?priceMin=75000&priceMax=75000&deal=rent');
   return body.items[0];
 }
 

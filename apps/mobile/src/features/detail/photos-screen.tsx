@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { listingPath } from '@/features/listings';
-import { useT } from '@/i18n';
+import { useFormats, useT } from '@/i18n';
 import { goBack, Loading, RetryRow, Screen, useGestureParts } from '@/ui';
 import { useListing } from './use-listing';
 import { WithoutListing } from './without-listing';
@@ -9,12 +9,13 @@ import { WithoutListing } from './without-listing';
 /** A listing's photos, full screen. `at` is the index of the first to show, as the address spells it. */
 export function PhotosScreen({ id, at }: { id: string; at?: string }): ReactElement {
   const t = useT();
+  const formats = useFormats();
   const { listing, query } = useListing(id);
   const parts = useGestureParts();
   if (!listing) return <WithoutListing query={query} />;
   if (listing.photos.length === 0) return <Redirect href={listingPath(id)} />;
   return (
-    <Screen bare width="full" title={t('detail.photos')}>
+    <Screen bare width="full" title={t('listings.photos', { title: formats.title(listing) })}>
       {parts && (
         <parts.PhotoViewer
           photos={listing.photos}

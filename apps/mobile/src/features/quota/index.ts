@@ -1,9 +1,11 @@
 import { isSpent, type Quota } from '@haabaan/core/ai-search';
+import { DAY_MS } from '@haabaan/core/calendar';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { readSearchQuota } from '@/api/ai-search';
 import { readChatQuota } from '@/api/concierge';
 import { useMemberId } from '@/auth';
 import { useFormats, useT } from '@/i18n';
+import { clamp } from '@/lib';
 
 const LEAST_WAIT_MS = 30_000;
 
@@ -28,7 +30,7 @@ export function useQuota(kind: 'search' | 'chat'): DailyQuota {
     enabled: kind === 'search' || !!memberId,
     // The server says when the day is over. The device's clock only says when to ask.
     refetchInterval: ({ state }) =>
-      !!state.data?.used && Math.max(LEAST_WAIT_MS, Date.parse(state.data.resetsAt) - Date.now()),
+      !!state.data?.used && clamp(Date.parse(state.data.resetsAt) - Date.now(), LEAST_WAIT_MS, DAY_MS),
     refetchOnWindowFocus: 'always',
   });
   return {
