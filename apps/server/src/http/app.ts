@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import {
@@ -11,7 +10,8 @@ import {
 } from 'fastify-type-provider-zod';
 import type { Feature } from '../feature';
 import type { Services } from '../services';
-import { answerError, Refusal } from './refusal';
+import { limitRate } from './rate-limit';
+import { answerError } from './refusal';
 import { sendSecurityHeaders } from './security-headers';
 import { acceptSockets } from './sockets';
 import { serveWebsite } from './website';
@@ -44,14 +44,7 @@ export async function buildApp(services: Services, features: Feature[]): Promise
 
   await app.register(
     async (api) => {
-      if (settings.rateLimitPerMinute > 0) {
-        await api.register(rateLimit, {
-          max: settings.rateLimitPerMinute,
-          timeWindow: 60_000,
-          errorResponseBuilder: (_, { after }) =>
-            new Refusal(429, 'rate_limited', `Too many calls. Try again in ${after}.`),
-        });
-      }
+      await limitRate(api, settings);
       api.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
       for (const feature of features) await feature.routes?.(api.withTypeProvider<ZodTypeProvider>(), services);
     },

@@ -21,7 +21,8 @@ export function answerError(error: FastifyError | Refusal, request: FastifyReque
     reply.status(status).send({ ...error.details, code: error.code, message: error.message });
   } else if (status < 500) {
     const code = status === 400 ? 'invalid' : (STATUS_CODES[status] ?? 'invalid').toLowerCase().replaceAll(' ', '_');
-    reply.status(status).send({ code, message: error.message });
+    const limit = status === 413 ? `: the limit is ${request.routeOptions.bodyLimit / 1024} KB` : '';
+    reply.status(status).send({ code, message: error.message + limit });
   } else if (isOutage(error)) {
     request.log.warn({ err: error }, 'Requests are failing for want of the database');
     reply.status(503).header('retry-after', 5);

@@ -5,8 +5,8 @@ import { fileURLToPath } from 'node:url';
 const BIN = fileURLToPath(new URL('../../dist/haabaan.js', import.meta.url));
 
 /** Starts the built command with only the settings given. `ended` holds its exit code and output. */
-export function startCommand(args, environment, { cwd = undefined, nodeOptions = [] } = {}) {
-  const child = spawn(process.execPath, [...nodeOptions, BIN, ...args], {
+export function startCommand(args, environment, { cwd = undefined, nodeOptions = [], bin = BIN } = {}) {
+  const child = spawn(process.execPath, [...nodeOptions, bin, ...args], {
     cwd,
     env: { PATH: process.env.PATH, ...environment },
   });

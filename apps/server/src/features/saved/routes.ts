@@ -27,7 +27,7 @@ export function savedRoutes(api: Api, services: Services): void {
       schema: {
         ...MEMBERS_ONLY,
         summary: 'Whole listings, to keep for offline. Unlike opening one, it starts no link check.',
-        querystring: z.object({ ids: commaList(z.array(z.guid()).max(DETAILS_PER_CALL)) }),
+        querystring: z.object({ ids: commaList(z.array(z.guid()).max(DETAILS_PER_CALL)).default([]) }),
         response: { 200: z.object({ items: z.array(listingSchema) }) },
       },
     },
