@@ -1,24 +1,28 @@
+import { SHORT_SCALES, THAI_DIGITS, THAI_HALF, THAI_SCALES } from '@haabaan/core/amounts';
 import type { Words } from './lexicon';
 
 const counting = (words: string, step: number): Words =>
   words.split(';').map((phrases, index) => [phrases, { kind: 'numeral', value: (index + 1) * step }]);
 
+const valued = (kind: 'numeral' | 'scale', words: Map<string, number>): Words =>
+  [...words].map(([word, value]) => [word, { kind, value }]);
+
 /** Numbers, their units and bounds, and the small words that tie a sentence together. */
 export const GRAMMAR_WORDS: Words = [
   ...counting(
-    `one, หนึ่ง, นึง, เอ็ด; two, สอง, ยี่; three, สาม; four, สี่; five, ห้า; six, หก; seven, เจ็ด; eight, แปด; nine, เก้า; ten; eleven;
-    twelve; thirteen; fourteen; fifteen; sixteen; seventeen; eighteen; nineteen`,
+    `one, นึง; two; three; four; five; six; seven; eight; nine; ten; eleven; twelve; thirteen; fourteen; fifteen; sixteen;
+    seventeen; eighteen; nineteen`,
     1,
   ),
   ...counting('ten; twenty; thirty; forty, fourty; fifty; sixty; seventy; eighty; ninety', 10),
-  ['สิบ', { kind: 'scale', value: 10 }],
-  ['hundred, hundred and, ร้อย', { kind: 'scale', value: 100 }],
-  ['k, thousand, grand, พัน, เค', { kind: 'scale', value: 1e3 }],
-  ['หมื่น, หมืน', { kind: 'scale', value: 1e4 }],
-  ['แสน', { kind: 'scale', value: 1e5 }],
-  ['m, mb, mn, mil, mill, mio, mln, million, millions, ล้าน, ลบ', { kind: 'scale', value: 1e6 }],
+  ...valued('numeral', THAI_DIGITS),
+  ...valued('scale', THAI_SCALES),
+  ...valued('scale', SHORT_SCALES),
+  ['hundred, hundred and', { kind: 'scale', value: 100 }],
+  ['thousand, grand, เค', { kind: 'scale', value: 1e3 }],
+  ['หมืน', { kind: 'scale', value: 1e4 }],
   ['billion', { kind: 'scale', value: 1e9 }],
-  ['half, half a, and a half, ครึ่ง', { kind: 'half' }],
+  [`half, half a, and a half, ${THAI_HALF}`, { kind: 'half' }],
   ['baht, bahts, thai baht, bht, bt, thb, ฿, บาท, บ', { kind: 'baht' }],
   [
     '$, €, £, ¥, usd, dollar, dollars, eur, euro, euros, gbp, pounds, aud, sgd, rub, rubles, yuan, ดอลลาร์, ดอลล่าร์, ยูโร, เหรียญ',

@@ -1,3 +1,4 @@
+import { inArabicDigits } from '@haabaan/core/amounts';
 import type { Meaning, Span } from './token';
 
 const PIECE = new RegExp(
@@ -14,13 +15,12 @@ const PIECE = new RegExp(
 
 /** One spelling for what keyboards write in several ways. */
 export function tidy(text: string): string {
-  return text
+  return inArabicDigits(text)
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/\u0e4d([่-๋]?)า/g, '$1ำ')
     .replace(/เเ/g, 'แ')
     .replace(/([ัิ-ู็-์])\1+/g, '$1')
-    .replace(/[๐-๙]/g, (digit) => String(digit.charCodeAt(0) - 0x0e50))
     .replace(/\s*\n\s*/g, ', ')
     .replace(/\s+/g, ' ');
 }

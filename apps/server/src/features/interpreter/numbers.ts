@@ -1,3 +1,4 @@
+import { SpokenAmount } from '@haabaan/core/amounts';
 import { isAny, isThai, type Token } from './token';
 
 type Valued = Token & { value: number };
@@ -23,43 +24,38 @@ function meansMetres(tokens: Token[], at: number, count: number): boolean {
 
 /** Reads one number from `from`: "25,000", "1.5m", "forty five thousand", "สองหมื่นห้า", "ล้านครึ่ง". */
 function readNumber(tokens: Token[], from: number): { value: number; scale: number; next: number } {
-  let terms: { value: number; scale: number }[] = [];
-  let pending: number | undefined;
+  const amount = new SpokenAmount();
   let at = from;
   for (; ; at++) {
     const token = tokens[at];
-    const [numeral, scale, lastScale] = [valued(token, 'numeral'), valued(token, 'scale'), terms.at(-1)?.scale];
+    const [numeral, scale] = [valued(token, 'numeral'), valued(token, 'scale')];
+    const { pending, lastScale } = amount;
     if (scale) {
       if (meansMetres(tokens, at, pending ?? 0)) tokens[at] = { ...scale, kind: 'measure' };
       if (tokens[at] !== scale || (pending === undefined && lastScale !== undefined && lastScale >= scale.value)) break;
-      const smaller = terms.filter((term) => term.scale < scale.value);
-      const count = smaller.reduce((sum, term) => sum + term.value, pending ?? 0) || (pending ?? 1);
-      terms = [...terms.filter((term) => !smaller.includes(term)), { value: count * scale.value, scale: scale.value }];
-      pending = undefined;
+      amount.scaleBy(scale.value);
     } else if (token?.kind === 'half') {
-      if (pending !== undefined || lastScale === undefined) pending = (pending ?? 0) + 0.5;
-      else terms.push({ value: lastScale / 2, scale: lastScale / 10 });
+      amount.addHalf();
     } else if (numeral && pending !== undefined) {
       const followsTens = pending >= 20 && pending % 10 === 0 && numeral.value < 10;
       if (!followsTens || /\d/.test(numeral.text + tokens[at - 1]!.text)) break;
-      pending += numeral.value;
+      amount.pending = pending + numeral.value;
     } else if (numeral && lastScale !== undefined) {
       const [before, ownScale] = [tokens[at - 1]!.text, valued(tokens[at + 1], 'scale')?.value];
-      if (lastScale < 1000 && !/\d/.test(numeral.text)) pending = numeral.value;
+      if (lastScale < 1000 && !/\d/.test(numeral.text)) amount.pending = numeral.value;
       else if (before.length <= 2 || countsSomething(tokens, at)) break;
-      else if (ownScale !== undefined && ownScale < lastScale) pending = numeral.value;
-      // Thai leaves out the last unit: หมื่นห้า is 15,000.
+      else if (ownScale !== undefined && ownScale < lastScale) amount.pending = numeral.value;
       else if (ownScale === undefined && isThai(before) && numeral.value < 10) {
-        terms.push({ value: (numeral.value * lastScale) / 10, scale: 1 });
+        amount.endWith(numeral.value);
         at++;
         break;
       } else break;
     } else if (numeral) {
       const dotGroupsThousands = /^\d{1,3}\.\d{3}$/.test(numeral.text) && !isAny(tokens[at + 1], 'scale');
-      pending = numeral.value * (dotGroupsThousands ? 1000 : 1);
+      amount.pending = numeral.value * (dotGroupsThousands ? 1000 : 1);
     } else break;
   }
-  return { value: terms.reduce((sum, term) => sum + term.value, pending ?? 0), scale: terms[0]?.scale ?? 1, next: at };
+  return { value: amount.value, scale: amount.largestScale, next: at };
 }
 
 /** Replaces numerals and their multipliers by whole numbers. */

@@ -1,3 +1,5 @@
+import { SpokenAmount, THAI_DIGITS, THAI_HALF, THAI_SCALES } from '@haabaan/core/amounts';
+
 /** A number with any grouping or decimal mark, as a piece of a larger pattern. */
 export const NUMBER = String.raw`(?:\d{1,3}(?:[ '’]\d{3})+(?!\d|,\d{3})(?:[.,]\d+)?|\d+(?:[.,]\d+)*(?:e\+?\d\d?)?)`;
 
@@ -9,43 +11,28 @@ export function readNumber(token: string): number {
   return Number(text.replace(',', '.'));
 }
 
-const DIGIT_WORDS = new Map<string, number>([
-  ...['หนึ่ง', 'สอง', 'สาม', 'สี่', 'ห้า', 'หก', 'เจ็ด', 'แปด', 'เก้า'].map((word, at) => [word, at + 1] as const),
-  ['เอ็ด', 1],
-  ['ยี่', 2],
-]);
-const SCALE_WORDS = new Map(['สิบ', 'ร้อย', 'พัน', 'หมื่น', 'แสน', 'ล้าน'].map((word, at) => [word, 10 ** (at + 1)]));
-
-const DIGIT = `(?:${NUMBER}|${[...DIGIT_WORDS.keys()].join('|')})`;
-const SCALE = `(?:${[...SCALE_WORDS.keys()].join('|')})`;
+const DIGIT = `(?:${NUMBER}|${[...THAI_DIGITS.keys()].join('|')})`;
+const SCALE = `(?:${[...THAI_SCALES.keys()].join('|')})`;
 const AMOUNT_ENDS = '(?= ?(?:$|บาท|/|ต่อ))';
-const TAIL = `(?: ?(?:ครึ่ง|${DIGIT}${AMOUNT_ENDS}))`;
+const TAIL = `(?: ?(?:${THAI_HALF}|${DIGIT}${AMOUNT_ENDS}))`;
 // Scale words also occur inside other words, so one with no number before it must end the amount.
 const THAI_AMOUNT = new RegExp(
   `${DIGIT} ?${SCALE}(?: ?${DIGIT} ?${SCALE}|${SCALE})*${TAIL}?|(?<![ก-๙])${SCALE}(?:${DIGIT}?${SCALE})*${TAIL}?${AMOUNT_ENDS}`,
   'g',
 );
-const THAI_TOKEN = new RegExp(`${DIGIT}|${SCALE}|ครึ่ง`, 'g');
+const THAI_TOKEN = new RegExp(`${DIGIT}|${SCALE}|${THAI_HALF}`, 'g');
 
 function thaiAmount(phrase: string): number {
-  let [millions, rest, scale] = [0, 0, 1];
-  let pending: number | null = null;
-  for (const token of phrase.match(THAI_TOKEN) ?? []) {
-    const nextScale = SCALE_WORDS.get(token);
-    if (!nextScale) {
-      pending = token === 'ครึ่ง' ? 5 : (DIGIT_WORDS.get(token) ?? readNumber(token));
-      continue;
-    }
-    scale = nextScale;
-    if (scale < 1e6) rest += (pending ?? 1) * scale;
-    else [millions, rest] = [millions + (rest + (pending ?? 0) || 1), 0];
-    pending = null;
-  }
-  // Last digits go on from the scale before them: "2 หมื่น 5" is 25,000 and "2 ล้าน 95" is 2,950,000.
-  const digits = String(pending).length;
-  const goesOn = scale >= 10 ** digits && digits <= (scale < 1e6 ? 2 : 3);
-  const tail = (pending ?? 0) * (goesOn ? scale / 10 ** digits : 1);
-  return millions * 1e6 + rest + tail;
+  const amount = new SpokenAmount();
+  const words = phrase.match(THAI_TOKEN) ?? [];
+  words.forEach((word, at) => {
+    if (word === THAI_HALF) return amount.addHalf();
+    if (THAI_SCALES.has(word)) return amount.scaleBy(THAI_SCALES.get(word)!);
+    const count = THAI_DIGITS.get(word) ?? readNumber(word);
+    if (at === words.length - 1) amount.endWith(count);
+    else amount.pending = count;
+  });
+  return amount.value;
 }
 
 /** Rewrites amounts such as "3.5 ล้าน", "2 ล้าน 5 แสน" and "สองหมื่นห้า" in digits. */

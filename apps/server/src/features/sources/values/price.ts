@@ -1,3 +1,4 @@
+import { SHORT_SCALES } from '@haabaan/core/amounts';
 import { comparablePrice, MAX_PRICE_THB } from '@haabaan/core/money';
 import type { Deal, RentPeriod } from '@haabaan/core/vocabulary';
 import { Unreadable } from '../fields';
@@ -31,10 +32,9 @@ const BAHT = /^(?:thb|฿|(?:thai )?baht|bath|บาท|บ\.?|764)$/;
 const FOREIGN =
   /[$€£¥₽₹₩元]|(?<![a-z])(?:usd|rmb?|btc|usdt|kip|ringgit|(?<=\d ?)us|(?:euro|dollar|pound|rouble|ruble)s?|yuan|yen)(?![a-z])|ดอลลาร์|ยูโร|หยวน|ปอนด์|เหรียญ|руб/;
 const PER_AREA = new RegExp(`(?:/|per |ต่อ) ?(${AREA_UNIT})|(${AREA_UNIT}) ?ละ|\\b(psm)\\b`);
-const AMOUNT = new RegExp(
-  String.raw`(${NUMBER}) ?(?:(k)(?:thb|b)?(?![a-z])|(m(?:illions?|ill?|io|l?n|m|b|thb)?(?![a-z])|ลบ|ล\.|ล(?![ก-๙])))?`,
-  'g',
-);
+const SHORT_SCALE = [...SHORT_SCALES.keys()].join('|');
+// A lone ล is ล้าน.
+const AMOUNT = new RegExp(String.raw`(${NUMBER}) ?(?:(${SHORT_SCALE})(?:thb|b)?(?![a-z])|(ล)(?![ก-๙]))?`, 'g');
 const CONTRACT_TERMS =
   /(?<![\d,.])\d\d? ?-? ?(?:months?|years?|yrs?|เดือน|ปี)|(?:yearly|annual|monthly) (?:contract|lease)|สัญญา(?:เช่า)?ราย(?:ปี|เดือน)/g;
 
@@ -70,8 +70,8 @@ function askingPart(text: string, deal: Deal): string {
 }
 
 function amountsIn(text: string): number[] {
-  return [...text.matchAll(AMOUNT)].map(([, token = '', thousand, million]) => {
-    if (thousand || million) return readNumber(token) * (thousand ? 1e3 : 1e6);
+  return [...text.matchAll(AMOUNT)].map(([, token = '', scale = '', million]) => {
+    if (scale || million) return readNumber(token) * (SHORT_SCALES.get(scale) ?? 1e6);
     // Baht have two decimals at most, so "25.000" can only be grouped.
     return readNumber(/^\d{1,3}\.\d{3}$/.test(token) ? token.replace('.', '') : token);
   });

@@ -1,3 +1,4 @@
+import { inArabicDigits } from '@haabaan/core/amounts';
 import { load } from 'cheerio/slim';
 import { LIMITS } from '../limits';
 
@@ -32,12 +33,11 @@ export function quoted(text: string): string {
 export function folded(text: string, characters: number = LIMITS.valueCharacters): string {
   const line = oneLine(text, characters).toLowerCase();
   if (!/[^ -~]/.test(line)) return line;
-  return line
+  return inArabicDigits(line)
     .normalize('NFKC')
     .replace(/\u0e4d\u0e32/g, 'ำ')
     .replace(/เเ/g, 'แ')
-    .replace(/[–—−]/g, '-')
-    .replace(/[๐-๙]/g, (digit) => String(digit.charCodeAt(0) - 0x0e50));
+    .replace(/[–—−]/g, '-');
 }
 
 export const isThai = (text: string): boolean => /[ก-ฮ]/.test(text);
