@@ -158,6 +158,7 @@ CREATE TABLE "sources" (
 	"last_read_failed" boolean DEFAULT false NOT NULL,
 	"imported_at" timestamp (3) with time zone,
 	"validator" text,
+	"month_first" boolean,
 	"links_per_second" double precision,
 	"photos_per_second" double precision,
 	CONSTRAINT "sources_portal_unique" UNIQUE("portal")

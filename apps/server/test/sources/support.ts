@@ -16,6 +16,7 @@ export async function read(entry, before = undefined) {
   const result = await readSource(sourceOf(entry), {
     known: before?.known ?? new Map(),
     validator: before?.validator ?? null,
+    monthFirst: before?.monthFirst,
     signal: new AbortController().signal,
     onRows: (batch) => void rows.push(...batch),
     onProgress: () => {},

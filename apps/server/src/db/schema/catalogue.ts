@@ -31,6 +31,8 @@ export const sources = pgTable('sources', {
   importedAt: moment(),
   /** Lets the source answer that nothing has changed. Null while a read is only partly stored. */
   validator: text(),
+  /** Whether its dates have their month first, once one has shown it. */
+  monthFirst: boolean(),
   /** Null when its links are not checked. */
   linksPerSecond: doublePrecision(),
   /** Null when its photos are fetched only as people ask for them. */

@@ -8,7 +8,7 @@ import { allEnded } from './all-ended';
 import { storeArrivals } from './arrivals';
 import { checkDueLinks } from './links/daily';
 import { readFeed, type Feed, type Reading } from './reading/read';
-import { countHeld, forgetValidators, lastRunAt, recordReads, registerSources } from './records';
+import { countHeld, beginStoring, lastRunAt, recordReads, registerSources } from './records';
 import type { Run, RunServices } from './revise';
 import { compareText } from './rules/listing';
 import { openSpoolFile } from './reading/spool';
@@ -21,6 +21,9 @@ const ROWS_WORTH_ANALYSING = 10_000;
 // What the next queries filter on. The periodic analysis sees to the wide columns, which take far longer.
 const ANALYSE = sql`analyze adverts (id, source_id, listing_id, standing, inactive_at, expires_at, cell),
   listings (id, advert_id, revision, inactive_at), listing_history (listing_id, kind, at, until)`;
+
+/** A dry run stores no source, and one that is not stored has no adverts. */
+const UNSTORED: Feed['stored'] = { id: -1, validator: null, monthFirst: null, importedAt: null };
 
 export interface IngestOptions {
   asOf?: string;
@@ -75,7 +78,7 @@ async function storeAll(run: Run, feeds: Feed[], readings: Reading[], report: Re
   const onStored = (rows: number): void => report({ step: 'Storing adverts', done: (done += rows), total });
 
   onStored(0);
-  await forgetValidators(db, readings);
+  await beginStoring(db, readings);
   for (const reading of readings) await storeUpdates(run, reading, onStored);
   for (const reading of readings) await storeArrivals(run, reading, onStored);
   await recordReads(run, feeds, readings);
@@ -107,8 +110,7 @@ export async function ingest(
   const spools = await Promise.all(input.sources.map(() => openSpoolFile(settings.dataDir)));
   const feeds = input.sources.map((source, index): Feed => ({
     source,
-    // A dry run stores no source, and one that is not stored has no adverts.
-    stored: stored.find(({ portal }) => portal === source.portal) ?? { id: -1, validator: null, importedAt: null },
+    stored: stored.find(({ portal }) => portal === source.portal) ?? UNSTORED,
     accepted: acceptRemovals.includes(source.portal),
     summary: emptySummary(source.portal, 'good'),
     spool: spools[index]!,

@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, inArray, isNotNull, max, ne, notInArray, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, max, ne, notInArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { nextRevision } from '../../db/revision';
 import { runs, sourceReads, sources } from '../../db/schema/catalogue';
@@ -45,10 +45,14 @@ export async function registerSources(db: Database, named: readonly Source[]): P
     });
 }
 
-/** From here until `recordReads` the store matches no version of these feeds, so none may be skipped as unchanged. */
-export async function forgetValidators(db: Database, readings: readonly Reading[]): Promise<void> {
-  const ids = readings.filter(({ notModified }) => !notModified).map(({ feed }) => feed.stored.id);
-  await db.update(sources).set({ validator: null }).where(inArray(sources.id, ids));
+/**
+ * From here until `recordReads` the store matches no version of these feeds, so none may be skipped as unchanged.
+ * The order of their dates is kept now, since a run that takes over will not read again the rows that showed it.
+ */
+export async function beginStoring(db: Database, readings: readonly Reading[]): Promise<void> {
+  for (const { notModified, monthFirst, feed } of readings)
+    if (!notModified)
+      await db.update(sources).set({ validator: null, monthFirst }).where(eq(sources.id, feed.stored.id));
 }
 
 /** Logs each read. Moving a source's last good read confirms every advert whose own time has not been frozen. */

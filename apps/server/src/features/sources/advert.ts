@@ -3,7 +3,7 @@ import type { AdvertFacts, ClosedReason, SourceRow } from './contract';
 import { FIELDS, Unreadable, type RawAdvert } from './fields';
 import { LIMITS } from './limits';
 import { sourceOrigin, type Source } from './source';
-import { readDate } from './values/dates';
+import { monthComesFirst, readDate } from './values/dates';
 import { readFacilities } from './values/facilities';
 import { readDeal, readType } from './values/kinds';
 import { readLink, readPhotos, withoutFragment } from './values/links';
@@ -56,14 +56,25 @@ function titlesOf({ title, title_th, title_en }: Cells): Pick<AdvertFacts, 'titl
   return { titleTh: oneLine(th, LIMITS.titleCharacters) || null, titleEn: oneLine(en, LIMITS.titleCharacters) || null };
 }
 
-function datesOf(cells: Cells, monthFirst: boolean): Pick<AdvertFacts, 'postedAt' | 'expiresAt'> | Unreadable {
-  const postedAt = readDate(cells.posted_at, { monthFirst });
-  const expiresAt = readDate(cells.expires_at, { monthFirst, deadline: true });
-  // A date that works only the other way round shows that the source's other dates are being misread.
-  const unread = [postedAt ? '' : cells.posted_at, expiresAt ? '' : cells.expires_at];
-  const reversed = unread.find((cell) => readDate(cell, { monthFirst: !monthFirst }));
-  if (!reversed) return { postedAt, expiresAt };
-  return new Unreadable(`The date ${quoted(reversed)} needs "monthFirst": ${!monthFirst} in the sources file`);
+const ORDER_SETTING = 'Set "monthFirst" to true or false in the sources file, or write dates as 2026-12-31';
+
+function datesOf(cells: Cells, monthFirst?: boolean): Pick<AdvertFacts, 'postedAt' | 'expiresAt'> | Unreadable {
+  for (const cell of [cells.posted_at, cells.expires_at]) {
+    const shown = monthComesFirst(cell);
+    if (shown === 'either' && monthFirst === undefined)
+      return new Unreadable(`The date ${quoted(cell)} may have its day or its month first. ${ORDER_SETTING}`);
+    // A date that works only the other way round shows that the source's other dates may be misread.
+    if (shown === !monthFirst && !readDate(cell, { monthFirst })) {
+      const first = shown ? 'month' : 'day';
+      return new Unreadable(
+        `The date ${quoted(cell)} has its ${first} first, unlike this source's others. ${ORDER_SETTING}`,
+      );
+    }
+  }
+  return {
+    postedAt: readDate(cells.posted_at, { monthFirst }),
+    expiresAt: readDate(cells.expires_at, { monthFirst, deadline: true }),
+  };
 }
 
 /** Reads the adverts of one source. Call `loadDistricts` first. */
@@ -85,7 +96,7 @@ export class AdvertReader {
     return ref && bytes.length <= LIMITS.linkBytes ? bytes.toString() : null;
   }
 
-  read(row: number, fingerprint: string, raw: RawAdvert): SourceRow {
+  read(row: number, fingerprint: string, raw: RawAdvert, monthFirst = this.source.monthFirst): SourceRow {
     const ref = this.refOf(raw);
     if (ref === null) return { kind: 'refused', row, ref, reason: 'No usable ref or URL to know it by' };
     if (/^\d\.\d+E\+\d\d$/.test(ref)) {
@@ -95,12 +106,12 @@ export class AdvertReader {
     const cells = cellsOf(raw, this.defaults);
     const closed = closedReason(cells);
     if (closed) return { kind: 'closed', row, ref, reason: closed };
-    const facts = this.factsOf(ref, cells, raw);
+    const facts = this.factsOf(ref, cells, raw, monthFirst);
     if (facts instanceof Unreadable) return { kind: 'refused', row, ref, reason: facts.reason };
     return { kind: 'advert', row, ref, fingerprint, facts };
   }
 
-  private factsOf(ref: string, cells: Cells, raw: RawAdvert): AdvertFacts | Unreadable {
+  private factsOf(ref: string, cells: Cells, raw: RawAdvert, monthFirst?: boolean): AdvertFacts | Unreadable {
     const place = readPlace(
       { city: cellText(raw.city), area: cellText(raw.area), lat: cellText(raw.lat), lng: cellText(raw.lng) },
       this.defaults,
@@ -125,7 +136,7 @@ export class AdvertReader {
     });
     if (price instanceof Unreadable) return price;
 
-    const dates = datesOf(cells, this.source.monthFirst);
+    const dates = datesOf(cells, monthFirst);
     if (dates instanceof Unreadable) return dates;
 
     return {

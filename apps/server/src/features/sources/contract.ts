@@ -43,6 +43,8 @@ export interface ReadContext {
   known: ReadonlyMap<string, string>;
   /** What the last good read returned, to ask the source whether anything has changed. */
   validator: string | null;
+  /** What the last good read returned, for when no new row shows it. */
+  monthFirst?: boolean | null;
   signal: AbortSignal;
   onRows: (rows: SourceRow[]) => void | Promise<void>;
   onProgress: (done: number, total: number | null) => void;
@@ -52,6 +54,8 @@ export interface ReadResult {
   /** The source says that it is as it was at `validator`, so no row was given. */
   notModified: boolean;
   validator: string | null;
+  /** Whether its dates have their month first. Null while none has shown it. */
+  monthFirst: boolean | null;
 }
 
 /** The read failed, was cut short or was not in its format. Rows given before it count for nothing. */

@@ -11,6 +11,8 @@ export const LIMITS = {
   rows: 2_000_000,
   rowCharacters: 256 * 1024,
   nesting: 32,
+  /** Of rows that wait for a later date to show whether their month comes first. */
+  waitingCharacters: 16 * MB,
   sitemaps: 1000,
   sitemapBytes: 50 * MB,
   pageBytes: 4 * MB,

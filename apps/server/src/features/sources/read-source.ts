@@ -16,6 +16,5 @@ export async function readSource(source: Source, context: ReadContext): Promise<
   await loadDistricts();
   const rows = new Rows(source, context);
   const result = await FORMATS[source.format](source, rows, context);
-  await rows.flush();
-  return result;
+  return { ...result, monthFirst: await rows.end() };
 }

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { AdvertReader } from './advert';
 import { SourceError, type ReadContext, type SourceRow } from './contract';
+import { DateOrder, type PendingRow } from './date-order';
 import type { RawAdvert } from './fields';
 import { LIMITS } from './limits';
 import { sourceOrigin, type Source } from './source';
@@ -16,6 +17,7 @@ export class Rows {
   /** Changes whenever the source's settings would make a row mean something else. */
   readonly mapping: string;
   private readonly adverts: AdvertReader;
+  private readonly dates: DateOrder;
   private readonly refsByFingerprint = new Map<string, string>();
   private batch: SourceRow[] = [];
   private count = 0;
@@ -27,6 +29,8 @@ export class Rows {
     const { format, columns, defaults, monthFirst } = source;
     this.mapping = digest(JSON.stringify([READING_RULES, format, columns, defaults, monthFirst, sourceOrigin(source)]));
     this.adverts = new AdvertReader(source);
+    // Trovit's specification puts the day first.
+    this.dates = new DateOrder(monthFirst, context.monthFirst ?? (format === 'trovit' ? false : undefined));
     for (const [ref, fingerprint] of context.known) this.refsByFingerprint.set(fingerprint, ref);
   }
 
@@ -42,7 +46,12 @@ export class Rows {
   }
 
   add(row: number, raw: RawAdvert, fingerprint = this.fingerprint(JSON.stringify(raw))): void {
-    if (!this.recall(row, fingerprint)) this.push(this.adverts.read(row, fingerprint, raw));
+    if (!this.recall(row, fingerprint)) this.read(this.dates.take({ row, fingerprint, raw }));
+  }
+
+  private read(pending: PendingRow[]): void {
+    for (const { row, fingerprint, raw } of pending)
+      this.push(this.adverts.read(row, fingerprint, raw, this.dates.monthFirst));
   }
 
   refuse(row: number, raw: RawAdvert, reason: string): void {
@@ -58,7 +67,14 @@ export class Rows {
     if (this.batch.length >= BATCH_ROWS) await this.flush();
   }
 
-  async flush(): Promise<void> {
+  /** Hands on the last rows, and says whether the source's dates have their month first, if that is known. */
+  async end(): Promise<boolean | null> {
+    this.read(this.dates.release());
+    await this.flush();
+    return this.dates.monthFirst ?? null;
+  }
+
+  private async flush(): Promise<void> {
     this.context.signal.throwIfAborted();
     const batch = this.batch.sort((a, b) => a.row - b.row);
     this.batch = [];

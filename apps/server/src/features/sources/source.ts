@@ -47,8 +47,8 @@ const sourceSchema = z
     checkLinks: z.boolean().default(true),
     fetchPhotosAhead: z.boolean().default(true),
     requestsPerSecond: z.number().min(0.01).default(2),
-    /** 01/02/2026 is 1 February, as in Thailand, unless this is set. */
-    monthFirst: z.boolean().default(false),
+    /** Whether 01/02/2026 is in January. Unless it is set, the source's other dates must show which. */
+    monthFirst: z.boolean().optional(),
   })
   .refine((source) => source.format !== 'sitemap' || isWebAddress(source.location), {
     path: ['location'],

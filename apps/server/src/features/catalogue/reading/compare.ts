@@ -21,6 +21,7 @@ export interface ReadJob {
   /** Count now what storing the read would otherwise count. */
   dryRun: boolean;
   validator: string | null;
+  monthFirst: boolean | null;
   /** The JSON of each `KnownPage`. */
   known: string[];
   spoolFd: number;
@@ -135,6 +136,7 @@ export async function readAndCompare(
       ...context,
       known: known.fingerprints,
       validator: awaitsRead || job.dryRun ? null : job.validator,
+      monthFirst: job.monthFirst,
       onRows: (rows) => sightings.take(rows),
     });
     const [arrivals, changes] = [spools.arrivals.finish(), spools.changes.finish()];

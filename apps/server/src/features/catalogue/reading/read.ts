@@ -20,7 +20,7 @@ const LARGE_IN_BYTES = 2_000_000;
 /** A source in a run. */
 export interface Feed {
   source: Source;
-  stored: Pick<typeof sources.$inferSelect, 'id' | 'validator' | 'importedAt'>;
+  stored: Pick<typeof sources.$inferSelect, 'id' | 'validator' | 'monthFirst' | 'importedAt'>;
   /** The operator has said that its removals are real. */
   accepted: boolean;
   summary: SourceSummary;
@@ -83,7 +83,8 @@ export async function readFeed(
 ): Promise<Reading | null> {
   const { source, stored, accepted, spool } = feed;
   const known = await loadKnown(services.db, stored.id);
-  const job = { source, accepted, dryRun, known, at: at.getTime(), validator: stored.validator, spoolFd: spool.fd };
+  const { validator, monthFirst } = stored;
+  const job = { source, accepted, dryRun, known, at: at.getTime(), validator, monthFirst, spoolFd: spool.fd };
   const read = (await isLarge(job)) ? readInThread : readAndCompare;
   const { summary, differences } = await read(job, { signal: services.stopping, onProgress }).catch((err: Error) => {
     services.stopping.throwIfAborted();

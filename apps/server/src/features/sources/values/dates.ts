@@ -1,5 +1,5 @@
 import { DAY_MS, dayStart } from '@haabaan/core/calendar';
-import { folded } from './text';
+import { folded, remembering } from './text';
 
 const MONTHS = [
   'jan|มกรา|มค',
@@ -67,3 +67,14 @@ export function readDate(cell: string, { monthFirst = false, deadline = false } 
     : startOfDay(text.slice(0, time?.index), monthFirst) + (time ? sinceMidnight(time) : deadline ? DAY_MS - 1 : 0);
   return moment >= EARLIEST && moment < LATEST ? new Date(moment) : null;
 }
+
+/** Those who write a Buddhist year, or dots, put the day first. */
+const ALWAYS_DAY_FIRST = /^\d\d?\.\d\d?\.|^\d\d?\D\d\d?\D(?:2[4-7]\d\d|4[3-9]|[5-9]\d)(?!\d)/;
+
+/** What a date shows of its source's habit: `either` if the habit decides its meaning, and null if it has no bearing. */
+export const monthComesFirst = remembering((cell): boolean | 'either' | null => {
+  const [dayFirst, monthFirst] = [false, true].map((monthFirst) => readDate(cell, { monthFirst })?.getTime());
+  if (dayFirst === monthFirst) return null;
+  if (dayFirst === undefined || monthFirst === undefined) return dayFirst === undefined;
+  return ALWAYS_DAY_FIRST.test(folded(cell)) ? false : 'either';
+});
