@@ -4,7 +4,6 @@ require('react-native-gesture-handler/jestSetup');
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@react-native-community/netinfo', () => require('./network').netInfo);
-jest.mock('@react-native-firebase/crashlytics', () => ({ getCrashlytics: jest.fn(), recordError: jest.fn() }));
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

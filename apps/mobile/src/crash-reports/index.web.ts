@@ -1,0 +1,2 @@
+/** The website reports no crashes. */
+export {};
