@@ -1,12 +1,16 @@
 import axios, { isAxiosError } from 'axios';
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 const TIMEOUT_MS = 10_000;
 
-export const SERVER_URL =
-  Platform.OS === 'web'
-    ? window.location.origin
-    : (process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:4000').replace(/\/+$/, '');
+/** A development build that names no server looks for one on the computer that serves its script. */
+function phoneServer(): string {
+  const computer = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
+  return (process.env.EXPO_PUBLIC_SERVER_URL || `http://${computer}:4000`).replace(/\/+$/, '');
+}
+
+export const SERVER_URL = Platform.OS === 'web' ? window.location.origin : phoneServer();
 
 /** A call that the server refused, or that got no answer: then `status` is null and `code` is `unreachable`. */
 export class CallFailure extends Error {
@@ -26,6 +30,8 @@ export interface Credentials {
   token: () => string | null | Promise<string | null>;
   /** Called once after a 401 with the refused token. Returns the token to repeat the call with, or null to give up. */
   renew: (refused: string) => Promise<string | null>;
+  /** Called when the renewed token is refused too. */
+  giveUp: (refused: string) => void;
 }
 
 let credentials: Credentials | undefined;
@@ -79,14 +85,19 @@ async function send<Answer>(
   }
 }
 
+const isRefusedToken = (error: unknown): boolean => error instanceof CallFailure && error.status === 401;
+
 /** Calls a path under `/api`. Throws a `CallFailure`. */
 export async function call<Answer = void>(method: Method, path: string, options: CallDetails = {}): Promise<Answer> {
   const token = options.anonymous ? null : await credentials?.token();
   try {
     return await send<Answer>(method, path, options, token);
   } catch (error) {
-    const renewed = token && error instanceof CallFailure && error.status === 401 && (await credentials?.renew(token));
+    const renewed = token && isRefusedToken(error) && (await credentials?.renew(token));
     if (!renewed) throw error;
-    return send<Answer>(method, path, options, renewed);
+    return send<Answer>(method, path, options, renewed).catch((again: unknown) => {
+      if (isRefusedToken(again)) credentials?.giveUp(renewed);
+      throw again;
+    });
   }
 }

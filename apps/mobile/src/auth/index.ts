@@ -1,3 +1,5 @@
+import './credentials';
+
 export { closeGate, openGate, useGate, whenSignedIn } from './gate';
 export { currentMember, onAccountChange, useMember, useMemberId } from './member';
 export { onOtherTabWrite } from './other-tabs';

@@ -35,11 +35,13 @@ export async function signInWith(idToken: string): Promise<void> {
 }
 
 /** Signs out at once, with or without a network. */
-export function leaveAccount(): void {
+export function endSession(how: { leftByChoice: boolean }): void {
   accountStorage.set(OWED, true);
-  setMember(null, { leftByChoice: true });
+  setMember(null, how);
   void finishSignOut();
 }
+
+export const leaveAccount = (): void => endSession({ leftByChoice: true });
 
 /** Erases the account on the server, then signs out. Throws a `CallFailure`. */
 export async function eraseAccount(): Promise<void> {

@@ -1,8 +1,7 @@
 import type { Grant } from '@haabaan/core/member';
 import { jwtDecode } from 'jwt-decode';
 import { postRefresh } from '@/api/account';
-import { CallFailure, provideCredentials } from '@/api/client';
-import { openGate } from './gate';
+import { CallFailure } from '@/api/client';
 import { currentMember, onAccountChange, setMember } from './member';
 import { acceptProfile } from './profile';
 import { vault } from './vault';
@@ -64,16 +63,8 @@ export async function sessionToken(refused?: string): Promise<string | null> {
   return mine.renewing;
 }
 
+/** Whether a token belongs to whoever is signed in now. */
+export const isMembersToken = (token: string): boolean => stay.given.has(token);
+
 /** A refresh that is still on its way could overwrite the tokens of the next sign-in. */
 export const renewalsDone = (): Promise<unknown> => lastRenewal;
-
-async function tokenOrSheet(refused?: string): Promise<string | null> {
-  try {
-    return await sessionToken(refused);
-  } catch (error) {
-    if (isSessionEnd(error) && !currentMember()) openGate({ expired: true });
-    throw error;
-  }
-}
-
-provideCredentials({ token: tokenOrSheet, renew: tokenOrSheet });
