@@ -5,19 +5,34 @@ import { brotliCompress, gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { run } from './run.js';
 import { ROOT, unlessCurrent } from './stamp.js';
+import { writeFonts } from './website-fonts.js';
 
 const APP = join(ROOT, 'apps/mobile');
 const OUTPUT = join(APP, 'dist');
 const NOT_INPUTS = ['dist', 'node_modules', 'test', 'android', 'ios', '.expo'];
+const SCRIPTS = ['scripts/build-website.js', 'scripts/website-fonts.js'];
+
+/** Adds the fonts, and moves the style sheets behind the opening picture, which they would otherwise hold up. */
+async function finishPage() {
+  const file = join(OUTPUT, 'index.html');
+  const page = readFileSync(file, 'utf8');
+  const sheets = /<link rel="stylesheet"[^>]*>/g;
+  const fonts = await writeFonts(OUTPUT, join(APP, 'src'));
+  writeFileSync(
+    file,
+    page
+      .replace(sheets, '')
+      .replace('</head>', `${fonts}</head>`)
+      .replace('<script', `${page.match(sheets).join('')}<script`),
+  );
+}
 
 /** Lets the website start, and show the photos that it has seen, with no network. */
 function writeServiceWorker() {
   return generateSW({
     swDest: join(OUTPUT, 'sw.js'),
     globDirectory: OUTPUT,
-    globPatterns: ['**/*.{html,js,css,ttf,ico}'],
-    // Workbox skips node_modules unless told otherwise, and the fonts are exported under that name.
-    globIgnores: [],
+    globPatterns: ['**/*.{html,js,css,woff2,svg,ico}'],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     navigateFallback: '/index.html',
@@ -47,7 +62,7 @@ function writeServiceWorker() {
 }
 
 function compressAhead() {
-  const names = readdirSync(OUTPUT, { recursive: true }).filter((name) => /\.(js|css|ttf|json)$/.test(name));
+  const names = readdirSync(OUTPUT, { recursive: true }).filter((name) => /\.(html|js|css|ttf|json)$/.test(name));
   return Promise.all(
     names.map(async (name) => {
       const file = join(OUTPUT, name);
@@ -60,13 +75,14 @@ function compressAhead() {
 
 export function buildWebsite() {
   const own = readdirSync(APP).filter((name) => !NOT_INPUTS.includes(name));
-  const inputs = [...own.map((name) => `apps/mobile/${name}`), 'packages/core/src', 'package-lock.json', 'scripts'];
+  const inputs = [...own.map((name) => `apps/mobile/${name}`), 'packages/core/src', 'package-lock.json', ...SCRIPTS];
   return unlessCurrent('apps/mobile/dist/.stamp', inputs, async () => {
     console.log('Building the website');
     run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT], {
       cwd: APP,
       env: { NODE_ENV: 'production' },
     });
+    await finishPage();
     await writeServiceWorker();
     await compressAhead();
   });
