@@ -31,6 +31,13 @@ export function refusalLines(refusals: RefusedRows[]): string[] {
     : lines;
 }
 
+const shellWord = (text: string): string => (/^\w[\w.-]*$/.test(text) ? text : `'${text.replaceAll("'", `'\\''`)}'`);
+
+export function holdLines(portal: string, held: number): string[] {
+  const accept = `haabaan ingest --accept-removals ${shellWord(portal)}`;
+  return held > 0 ? [`  ${plural(held, 'removal')} held. If they are real: ${accept}`] : [];
+}
+
 /** Prints lines that may quote a source, whose control characters a terminal would obey. */
 export function printLines(lines: string[]): void {
   console.log(lines.map((line) => line.replace(/\p{Cc}/gu, ' ')).join('\n'));

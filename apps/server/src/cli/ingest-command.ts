@@ -1,9 +1,9 @@
 import type { Command } from 'commander';
-import { acceptCommand, type SourceSummary } from '../features/catalogue';
+import type { SourceSummary } from '../features/catalogue';
 import type { DailyRunSummary } from '../jobs/daily-run';
 import { readSettings } from '../settings';
 import { asOfOption } from './as-of-option';
-import { counted, plural, printLines, refusalLines, removedText } from './catalogue-text';
+import { counted, holdLines, plural, printLines, refusalLines, removedText } from './catalogue-text';
 import { runTask } from './run-task';
 
 interface Options {
@@ -13,8 +13,8 @@ interface Options {
   json?: boolean;
 }
 
-function sourceLines(source: SourceSummary): string[] {
-  const { portal, outcome, merged, reposted, returned, held, linksChecked } = source;
+function sourceLines(source: SourceSummary, dryRun: boolean): string[] {
+  const { portal, outcome, merged, reposted, returned, held, linksChecked, unusedColumns } = source;
   const removed = removedText(source.removed);
   if (outcome === 'dropped') return [`${portal}: no longer in the sources file; ${removed}`];
   if (outcome === 'failed') {
@@ -33,13 +33,21 @@ function sourceLines(source: SourceSummary): string[] {
     counted(source.refused, 'refused'),
     linksChecked > 0 && `${plural(linksChecked, 'link')} checked`,
   ];
-  const hold = held > 0 ? [`  ${plural(held, 'removal')} held. If they are real: ${acceptCommand(portal)}`] : [];
-  return [`${portal}: ${counts.filter(Boolean).join(', ')}`, ...refusalLines(source.refusals), ...hold];
+  const unused =
+    dryRun && unusedColumns.length > 0 ? [`  Not read, unless named under "columns": ${unusedColumns.join(', ')}`] : [];
+  return [
+    `${portal}: ${counts.filter(Boolean).join(', ')}`,
+    ...refusalLines(source.refusals),
+    ...unused,
+    ...holdLines(portal, held),
+  ];
 }
 
 function runLines({ sources, dryRun, matches, alerts }: DailyRunSummary): string[] {
   return [
-    ...(sources.length > 0 ? sources.flatMap(sourceLines) : ['The sources file names no source.']),
+    ...(sources.length > 0
+      ? sources.flatMap((source) => sourceLines(source, dryRun))
+      : ['The sources file names no source.']),
     dryRun
       ? 'Dry run: nothing was stored, merged or visited.'
       : `Watches: ${plural(matches, 'match', 'matches')}, ${plural(alerts, 'alert')}.`,

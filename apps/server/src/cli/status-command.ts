@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 import type { SourceStatus, Status } from '../features/catalogue';
 import { readSettings } from '../settings';
-import { counted, plural, printLines, refusalLines, removedText } from './catalogue-text';
+import { counted, holdLines, printLines, refusalLines, removedText } from './catalogue-text';
 import { runTask } from './run-task';
 
 // Sweden writes dates as ISO 8601 does.
@@ -9,7 +9,7 @@ const inBangkok = (moment: string): string =>
   new Date(moment).toLocaleString('sv-SE', { timeZone: 'Asia/Bangkok', dateStyle: 'short', timeStyle: 'short' });
 
 function sourceLines(source: SourceStatus): string[] {
-  const { portal, attention, lastGoodReadAt, confirmedShare, acceptCommand } = source;
+  const { portal, attention, lastGoodReadAt, confirmedShare } = source;
   const confirmed = confirmedShare === null ? '' : `, ${Math.floor(confirmedShare * 100)}% confirmed in the last day`;
   return [
     `${portal}: ${attention.length > 0 ? 'NEEDS ATTENTION' : 'healthy'}`,
@@ -18,7 +18,7 @@ function sourceLines(source: SourceStatus): string[] {
     `  ${counted(source.active, 'active')}${confirmed}`,
     `  Last run: ${counted(source.added, 'added')}, ${removedText(source.removed)}, ${counted(source.refused, 'refused')}`,
     ...refusalLines(source.refusals).map((line) => `  ${line}`),
-    ...(acceptCommand ? [`  ${plural(source.held, 'removal')} held. If they are real: ${acceptCommand}`] : []),
+    ...holdLines(portal, source.held),
     '',
   ];
 }

@@ -248,7 +248,6 @@ describe('a read that lacks most adverts', () => {
     expect((await listing(portal, 'h29')).lastCheckedAt).toBe(confirmed);
     expect(await statusOf(portal)).toMatchObject({
       held: 25,
-      acceptCommand: `haabaan ingest --accept-removals '${portal.name}'`,
     });
     expect((await run({ days: 0.5 })).of(portal)).toMatchObject({ held: 25, removed: {} });
     expect((await run({ days: 0.5 })).of(portal)).toMatchObject({ outcome: 'good', held: 0, removed: { removed: 25 } });

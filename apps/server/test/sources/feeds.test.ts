@@ -98,6 +98,11 @@ describe('csv', () => {
     ['a web page', '<!DOCTYPE html><title>Just a moment</title>', /web page/],
   ])('fails on %s', (_, content, message) => expectFailure(readText('csv', content), message));
 
+  it('names the columns that it does not read', async () => {
+    const { unusedColumns } = await readText('csv', 'Code,price,ห้องน้ำ,,Agent\n', { columns: { ref: 'code' } });
+    expect(unusedColumns).toEqual(['ห้องน้ำ', 'Agent']);
+  });
+
   it('fails when a mapped column is gone', () =>
     expectFailure(readText('csv', CSV, { columns: { bedrooms: 'Beds' } }), /no column "Beds"/));
   it('fails on a missing file', () => expectFailure(read({ format: 'csv', location: 'absent.csv' }), /absent\.csv/));
@@ -153,6 +158,8 @@ describe('json', () => {
   it.each([
     [`[${text},`, /cut short/],
     [`[${text}] oops`, /not valid JSON/],
+    ['[\n{"title":"คอนโดวิวทะเล"},\n{"price":NaN}\n]', /not valid JSON, at line 3: Unexpected "N"\. /],
+    [`[\n${`${text},\n`.repeat(300)}]`, /at line 302: .* no comma before/],
     ['{"error":"quota"}', /no list/],
     ['{"errors":[{"code":1}]}', /No row has "price"/],
     [`{"data":[${text}],"next":"https://a.example/page/2"}`, /one page/],
@@ -337,7 +344,9 @@ describe('the sources file', () => {
 
   it.each([
     [{ format: 'xlsx' }, /format/],
-    [{ checklinks: false }, /checklinks/],
+    [{ checklinks: false }, /checklinks.*The settings are .*checkLinks/],
+    [{ location: undefined }, /location: is missing/],
+    [{ portal: 'A\nB' }, /portal: must be one line/],
     [{ columns: { cost: 'Price' } }, /cost.*The fields are/],
     [{ location: 'ftp://a.example/feed' }, /location/],
     [{ location: 'https://me:secret@a.example/' }, /password/],

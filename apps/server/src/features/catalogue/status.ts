@@ -25,7 +25,6 @@ export interface SourceStatus {
   refused: number;
   refusals: RefusedRows[];
   held: number;
-  acceptCommand: string | null;
   /** The share of its active adverts confirmed in the last day. Null when it has none. */
   confirmedShare: number | null;
 }
@@ -44,10 +43,6 @@ type Counts = {
   confirmed: number;
   listed: number;
 };
-
-const shellWord = (text: string): string => (/^\w[\w.-]*$/.test(text) ? text : `'${text.replaceAll("'", `'\\''`)}'`);
-
-export const acceptCommand = (portal: string): string => `haabaan ingest --accept-removals ${shellWord(portal)}`;
 
 export const reportStatus: Task<{ sourcesFile: string | null }, Status> = async ({ db, now }, { sourcesFile }) => {
   const stored = await db.select().from(sources);
@@ -96,7 +91,6 @@ export const reportStatus: Task<{ sourcesFile: string | null }, Status> = async 
       refused,
       refusals: read?.refusals ?? [],
       held: waiting,
-      acceptCommand: waiting > 0 ? acceptCommand(portal) : null,
       confirmedShare: active > 0 ? confirmed / active : null,
     };
   };

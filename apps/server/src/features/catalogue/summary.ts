@@ -22,6 +22,8 @@ export interface SourceSummary {
   held: number;
   refused: number;
   refusals: RefusedRows[];
+  /** The headers or keys that no field is read from. */
+  unusedColumns: string[];
   linksChecked: number;
 }
 
@@ -33,7 +35,18 @@ export interface RunSummary {
 
 export function emptySummary(portal: string, outcome: SourceSummary['outcome']): SourceSummary {
   const counts = { added: 0, merged: 0, reposted: 0, changed: 0, unchanged: 0, returned: 0 };
-  return { portal, outcome, error: null, ...counts, removed: {}, held: 0, refused: 0, refusals: [], linksChecked: 0 };
+  return {
+    portal,
+    outcome,
+    error: null,
+    ...counts,
+    removed: {},
+    held: 0,
+    refused: 0,
+    refusals: [],
+    unusedColumns: [],
+    linksChecked: 0,
+  };
 }
 
 export function countRemoval({ removed }: SourceSummary, reason: InactiveReason, count = 1): void {

@@ -51,6 +51,14 @@ function roomsOf(cells: Cells, type: HomeType): Pick<AdvertFacts, 'bedrooms' | '
   return { bedrooms: isStudio ? 0 : bedrooms || null, bathrooms: bathrooms || null };
 }
 
+const LARGEST_CONDO_M2 = 5000;
+
+function areaOf(type: HomeType, floorM2: number | null, plotM2: number | null): number | null {
+  if (type === 'land') return plotM2 ?? floorM2;
+  // "28,125" may have had a decimal comma.
+  return type === 'condo' && (floorM2 ?? 0) > LARGEST_CONDO_M2 ? null : floorM2;
+}
+
 function titlesOf({ title, title_th, title_en }: Cells): Pick<AdvertFacts, 'titleTh' | 'titleEn'> {
   const [th, en] = isThai(title) ? [title_th || title, title_en] : [title_th, title_en || title];
   return { titleTh: oneLine(th, LIMITS.titleCharacters) || null, titleEn: oneLine(en, LIMITS.titleCharacters) || null };
@@ -126,7 +134,7 @@ export class AdvertReader {
       return new Unreadable(`The type cannot be told from ${cells.type && `${quoted(cells.type)} or `}the title`);
 
     const [floorM2, plotM2] = [readSize(cells.area_m2), readSize(cells.land_wah, SQUARE_WAH)];
-    const areaM2 = type === 'land' ? (plotM2 ?? floorM2) : floorM2;
+    const areaM2 = areaOf(type, floorM2, plotM2);
     const price = readPrice(cells.price, {
       deal,
       currency: cells.currency,

@@ -56,6 +56,8 @@ export interface ReadResult {
   validator: string | null;
   /** Whether its dates have their month first. Null while none has shown it. */
   monthFirst: boolean | null;
+  /** The headers or keys that no field is read from. */
+  unusedColumns: string[];
 }
 
 /** The read failed, was cut short or was not in its format. Rows given before it count for nothing. */

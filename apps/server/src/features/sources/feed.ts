@@ -7,7 +7,11 @@ import type { Rows } from './rows';
 import { sourceOrigin, type Source } from './source';
 import { FetchError, guardedFetch } from './web/guarded-fetch';
 
-export type Format = (source: Source, rows: Rows, context: ReadContext) => Promise<Omit<ReadResult, 'monthFirst'>>;
+export type Format = (
+  source: Source,
+  rows: Rows,
+  context: ReadContext,
+) => Promise<Pick<ReadResult, 'notModified' | 'validator'>>;
 
 /** Takes a document piece by piece. Either call throws a SourceError if it is not whole and in its format. */
 export interface TextParser {

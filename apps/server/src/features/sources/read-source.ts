@@ -16,5 +16,5 @@ export async function readSource(source: Source, context: ReadContext): Promise<
   await loadDistricts();
   const rows = new Rows(source, context);
   const result = await FORMATS[source.format](source, rows, context);
-  return { ...result, monthFirst: await rows.end() };
+  return { ...result, ...(await rows.end()) };
 }

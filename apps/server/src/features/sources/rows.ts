@@ -1,14 +1,16 @@
 import { hash } from 'node:crypto';
 import { AdvertReader } from './advert';
-import { SourceError, type ReadContext, type SourceRow } from './contract';
+import { SourceError, type ReadContext, type ReadResult, type SourceRow } from './contract';
 import { DateOrder, type PendingRow } from './date-order';
 import type { RawAdvert } from './fields';
 import { LIMITS } from './limits';
 import { sourceOrigin, type Source } from './source';
+import { cellText, oneLine } from './values/text';
 
 /** Raise this when the same row would now give other facts, so that stored adverts are read again. */
 const READING_RULES = 1;
 const BATCH_ROWS = 1000;
+const UNUSED_KEPT = 50;
 
 export const digest = (text: string): string => hash('sha1', text, 'base64url').slice(0, 12);
 
@@ -19,6 +21,7 @@ export class Rows {
   private readonly adverts: AdvertReader;
   private readonly dates: DateOrder;
   private readonly refsByFingerprint = new Map<string, string>();
+  private readonly unused = new Set<string>();
   private batch: SourceRow[] = [];
   private count = 0;
 
@@ -67,11 +70,16 @@ export class Rows {
     if (this.batch.length >= BATCH_ROWS) await this.flush();
   }
 
-  /** Hands on the last rows, and says whether the source's dates have their month first, if that is known. */
-  async end(): Promise<boolean | null> {
+  noteUnused(columns: string[]): void {
+    for (const name of columns)
+      if (name.trim() && this.unused.size < UNUSED_KEPT) this.unused.add(oneLine(cellText(name), 40));
+  }
+
+  /** Hands on the last rows, and says what the read showed of the source. */
+  async end(): Promise<Pick<ReadResult, 'monthFirst' | 'unusedColumns'>> {
     this.read(this.dates.release());
     await this.flush();
-    return this.dates.monthFirst ?? null;
+    return { monthFirst: this.dates.monthFirst ?? null, unusedColumns: [...this.unused] };
   }
 
   private async flush(): Promise<void> {

@@ -5,6 +5,7 @@ import { boundedText } from '@haabaan/core/text';
 import { z } from 'zod';
 import { OperatorError } from '../../operator-error';
 import { FIELDS, type Field } from './fields';
+import { JSON_RULES } from './formats/json-values';
 import { readDeal, readType } from './values/kinds';
 import { oneLine } from './values/text';
 
@@ -23,8 +24,12 @@ const DEFAULT_CHECKS: [Field, (text: string) => unknown, string][] = [
 
 const sourceSchema = z
   .strictObject({
-    portal: boundedText(1, 80),
-    format: z.string().trim().toLowerCase().pipe(z.enum(FORMAT_NAMES)),
+    portal: boundedText(1, 80).regex(/^\P{Cc}*$/u, 'must be one line of text'),
+    format: z
+      .string()
+      .trim()
+      .toLowerCase()
+      .pipe(z.enum(FORMAT_NAMES, `must be one of ${FORMAT_NAMES.join(', ')}. Save a spreadsheet as CSV UTF-8`)),
     location: boundedText(1, 4000)
       .refine((text) => isWebAddress(text) || !text.includes('://'), 'must be an http(s) address or a file path')
       .refine((text) => !isWebAddress(text) || URL.canParse(text), { error: 'is not a valid address', abort: true })
@@ -66,7 +71,9 @@ export type Source = z.output<typeof sourceSchema>;
 
 function describeIssue({ path, message, code }: z.core.$ZodIssue): string {
   const namesAField = (path[0] === 'columns' || path[0] === 'defaults') && /_keys?$/.test(code);
-  const fault = namesAField ? `${message}. The fields are ${FIELDS.join(', ')}` : message;
+  const namesASetting = path.length === 0 && code === 'unrecognized_keys';
+  const [kind, names] = namesAField ? ['fields', FIELDS] : ['settings', Object.keys(sourceSchema.shape)];
+  const fault = namesAField || namesASetting ? `${message}. The ${kind} are ${names.join(', ')}` : message;
   return path.length > 0 ? `${path.join('.')}: ${fault}` : fault;
 }
 
@@ -78,7 +85,9 @@ export function parseSources(entries: unknown, baseDir: string): Source[] {
   const sources: Source[] = [];
   const faults: string[] = [];
   entries.forEach((entry: unknown, index) => {
-    const { data: source, error } = sourceSchema.safeParse(entry);
+    const { data: source, error } = sourceSchema.safeParse(entry, {
+      error: ({ input }) => (input === undefined ? 'is missing' : undefined),
+    });
     const fault = (text: string): number => faults.push(`source ${index + 1}: ${text}`);
     if (!source) return error.issues.map(describeIssue).forEach(fault);
     if (sources.some(({ portal }) => portal === source.portal)) fault(`the portal "${source.portal}" is named twice`);
@@ -89,12 +98,15 @@ export function parseSources(entries: unknown, baseDir: string): Source[] {
 }
 
 export async function loadSources(file: string): Promise<Source[]> {
+  const bytes = await readFile(file).catch((error: Error) => {
+    throw new OperatorError(`The sources file cannot be opened: ${error.message}`);
+  });
   let entries: unknown;
   try {
-    entries = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file)));
+    entries = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch (error) {
     throw new OperatorError(
-      `The sources file ${file} cannot be read as JSON in UTF-8: ${oneLine((error as Error).message, 200)}`,
+      `The sources file ${file} cannot be read as JSON in UTF-8: ${oneLine((error as Error).message, 200)}${error instanceof SyntaxError ? `\n${JSON_RULES}.` : ''}`,
     );
   }
   return parseSources(entries, dirname(file));

@@ -141,6 +141,7 @@ export async function readAndCompare(
     });
     const [arrivals, changes] = [spools.arrivals.finish(), spools.changes.finish()];
     summary.added = rowsIn(arrivals);
+    summary.unusedColumns = result.unusedColumns;
     summary.changed = rowsIn(changes);
     if (result.notModified) summary.unchanged = known.fingerprints.size - known.unusual.size;
     const standings = result.notModified ? noStandings() : newStandings(job, known, sightings.byRef, summary);

@@ -32,6 +32,12 @@ export function matchColumns(names: readonly string[], { columns }: Source): Map
   return positions;
 }
 
+/** The names that no field is read from, whether whole or, as with "geo.y", in part. */
+export function unusedColumns(names: readonly string[], positions: Map<Field, number>, { columns }: Source): string[] {
+  const [used, mapped] = [new Set(positions.values()), Object.values(columns)];
+  return names.filter((name, at) => !used.has(at) && !mapped.some((path) => path.startsWith(`${name}.`)));
+}
+
 /** What a feed with only these fields lacks for any of its rows to be read, or null. */
 export function missingColumn(found: Pick<Set<Field>, 'has'>, { columns }: Source): string | null {
   const name = (field: Field): string => `"${columns[field] ?? field}"`;

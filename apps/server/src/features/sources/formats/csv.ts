@@ -6,7 +6,7 @@ import { LIMITS } from '../limits';
 import { digest, type Rows } from '../rows';
 import type { Source } from '../source';
 import { oneLine, quoted } from '../values/text';
-import { matchColumns, missingColumn } from './columns';
+import { matchColumns, missingColumn, unusedColumns } from './columns';
 import { nextRecord } from './csv-records';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -121,6 +121,7 @@ class CsvParser implements TextParser {
     // Reading on without a mapped column would wipe that value from every advert.
     const lost = FIELDS.find((field) => this.source.columns[field] && !header.positions.has(field));
     if (lost) throw lacks(quoted(this.source.columns[lost]!), header);
+    this.rows.noteUnused(unusedColumns(header.names, header.positions, this.source));
     this.header = header;
     this.headerDigest = digest(text);
   }

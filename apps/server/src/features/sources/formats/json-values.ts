@@ -38,6 +38,10 @@ export interface JsonValue {
   depth: number;
 }
 
+export const JSON_RULES = 'JSON allows no comment, no NaN and no comma before ] or }';
+
+const linesIn = (text: string): number => text.split('\n').length - 1;
+
 /** Streams the values at `paths`, such as `$.items.*`, within the limits on nesting and on a row. */
 export function jsonValues(
   paths: string[],
@@ -47,25 +51,37 @@ export function jsonValues(
   const separator = manyDocuments ? '' : undefined;
   const tokenizer = new ExactTokenizer({ separator });
   const parser = new TokenParser({ paths, keepStack: false, separator });
-  let [depth, sinceValue] = [0, 0];
+  let [depth, sinceValue, line, written, tokenAt] = [0, 0, 1, 0, 0];
 
   tokenizer.onToken = (token) => {
+    tokenAt = token.offset;
     if (token.token === TokenType.LEFT_BRACE || token.token === TokenType.LEFT_BRACKET) depth++;
     else if (token.token === TokenType.RIGHT_BRACE || token.token === TokenType.RIGHT_BRACKET) depth--;
     if (depth > LIMITS.nesting) throw new SourceError(`It is nested more than ${LIMITS.nesting} deep`);
     parser.write(token);
   };
   const found: JsonValue[] = [];
-  parser.onValue = ({ value, key, stack }) => found.push({ value, key, depth: stack.length });
+  parser.onValue = ({ value, key, parent, stack }) => {
+    found.push({ value, key, depth: stack.length });
+    // The parser would keep each value for the sake of a list that is itself asked for.
+    if (Array.isArray(parent)) parent.length = 0;
+    else if (parent) delete parent[key!];
+  };
 
-  const run = (step: () => void, fault: string): void => {
+  const run = (step: () => void, text = ''): void => {
     try {
       step();
     } catch (error) {
-      throw error instanceof SourceError
-        ? error
-        : new SourceError(`${fault}: ${oneLine((error as Error).message, 120)}`);
+      if (error instanceof SourceError) throw error;
+      const { message } = error as Error;
+      // The parser counts bytes, and gives no position for a token that is merely out of place.
+      const bytes = Number(/chunk position "(\d+)"/.exec(message)?.[1] ?? Math.max(0, tokenAt - written));
+      const where = line + linesIn(Buffer.from(text).toString('latin1', 0, bytes));
+      const fault = oneLine(message.replace(/ (?:at chunk position|in state) .*/s, ''), 120);
+      throw new SourceError(`It is not valid JSON, at line ${where}: ${fault}. ${JSON_RULES}`);
     }
+    line += linesIn(text);
+    written += Buffer.byteLength(text);
     if (found.length > 0) sinceValue = 0;
     found.splice(0).forEach(onValue);
   };
@@ -74,11 +90,11 @@ export function jsonValues(
       if (sinceValue > LIMITS.rowCharacters)
         throw new SourceError(`A row is longer than ${LIMITS.rowCharacters} characters`);
       sinceValue += text.length;
-      run(() => tokenizer.write(text), 'It is not valid JSON');
+      run(() => tokenizer.write(text), text);
     },
     end() {
       if (depth > 0) throw new SourceError('It is cut short: its JSON is not closed');
-      run(() => tokenizer.end(), 'It is not valid JSON');
+      run(() => tokenizer.end());
     },
   };
 }

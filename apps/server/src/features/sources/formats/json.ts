@@ -2,7 +2,7 @@ import { SourceError } from '../contract';
 import { feedFormat, type TextParser } from '../feed';
 import { FIELDS, type Field, type RawAdvert } from '../fields';
 import { remembering } from '../values/text';
-import { matchColumns, missingColumn } from './columns';
+import { matchColumns, missingColumn, unusedColumns } from './columns';
 import { asCell, at, isObject, jsonValues, type JsonObject } from './json-values';
 
 // Taking a first page for the whole would remove every advert on the others.
@@ -16,7 +16,12 @@ export const json = feedFormat((source, rows) => {
     const keys = source.columns[field]?.split('.') ?? [];
     return keys.length > 1 ? [{ field, keys }] : [];
   });
-  const positionsFor = remembering((names) => matchColumns(names.split('\n'), source));
+  const positionsFor = remembering((lines) => {
+    const names = lines.split('\n');
+    const positions = matchColumns(names, source);
+    rows.noteUnused(unusedColumns(names, positions, source));
+    return positions;
+  });
   const seen = new Set<Field>();
   let row = 0;
   let promised = 0;

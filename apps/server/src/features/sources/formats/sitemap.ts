@@ -92,10 +92,10 @@ export const sitemap: Format = async (source, rows, { known, signal, onProgress 
     // Without them its advert is simply missing, and the guard against mass removals applies.
     if (verdict.kind === 'dead' && (!source.checkLinks || refs.length === 0)) return;
     if (adverts.length === 0) {
-      const reason =
-        verdict.kind === 'alive'
-          ? 'The page has no RealEstateListing'
-          : `The page could not be read: ${verdict.evidence}`;
+      const lack = visit.listings?.broken
+        ? "The page's JSON-LD is not valid JSON"
+        : 'The page has no RealEstateListing';
+      const reason = verdict.kind === 'alive' ? lack : `The page could not be read: ${verdict.evidence}`;
       firstFault ||= reason;
       return (refs.length > 0 ? refs : [url]).forEach((ref) => rows.push({ kind: 'refused', row, ref, reason }));
     }

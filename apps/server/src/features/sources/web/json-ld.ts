@@ -9,6 +9,8 @@ import { prose } from '../values/text';
 export interface PageListings {
   own: RawAdvert | null;
   listed: RawAdvert[];
+  /** Whether any of its JSON-LD could not be parsed. */
+  broken: boolean;
 }
 
 const typesOf = (node: JsonObject): string[] =>
@@ -16,6 +18,7 @@ const typesOf = (node: JsonObject): string[] =>
     .replace(/[^|]*[/:]/g, '')
     .split('|');
 
+/** Undefined for one that is not valid JSON. */
 function blocksIn($: CheerioAPI): unknown[] {
   return $('script[type^="application/ld+json" i]')
     .toArray()
@@ -30,7 +33,7 @@ function blocksIn($: CheerioAPI): unknown[] {
           ) as unknown,
         ];
       } catch {
-        return [];
+        return [undefined];
       }
     });
 }
@@ -97,9 +100,9 @@ function isTooDeep(value: unknown, levels: number): boolean {
 }
 
 export function listingsIn($: CheerioAPI, pageUrl: string): PageListings {
-  const found: Record<keyof PageListings, JsonObject[]> = { own: [], listed: [] };
+  const found: Record<'own' | 'listed', JsonObject[]> = { own: [], listed: [] };
   const nodesById = new Map<unknown, JsonObject>();
-  const walk = (value: unknown, role: keyof PageListings): void => {
+  const walk = (value: unknown, role: 'own' | 'listed'): void => {
     if (Array.isArray(value)) return value.forEach((each) => walk(each, role));
     if (!isObject(value)) return;
     if (value['@id'] && value['@type']) nodesById.set(value['@id'], value);
@@ -107,8 +110,10 @@ export function listingsIn($: CheerioAPI, pageUrl: string): PageListings {
     walk([value['@graph'], value.mainEntity, value.item], role);
     walk(value.itemListElement, 'listed');
   };
+  const blocks = blocksIn($);
+  const broken = blocks.includes(undefined);
   walk(
-    blocksIn($).filter((block) => !isTooDeep(block, LIMITS.nesting)),
+    blocks.filter((block) => !isTooDeep(block, LIMITS.nesting)),
     'own',
   );
 
@@ -116,5 +121,5 @@ export function listingsIn($: CheerioAPI, pageUrl: string): PageListings {
   const [own, listed] = [found.own.map(read), found.listed.map(read)];
   const all = [...own, ...listed];
   const here = all.find((advert) => advert.url === pageUrl) ?? (own.length === 1 ? own[0] : undefined);
-  return here ? { own: here, listed: [] } : { own: null, listed: all };
+  return here ? { own: here, listed: [], broken } : { own: null, listed: all, broken };
 }
