@@ -37,6 +37,7 @@ function writeServiceWorker() {
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(api|sample|\.well-known)\//],
+    importScripts: ['/notification-click.js'],
     skipWaiting: true,
     clientsClaim: true,
     inlineWorkboxRuntime: true,

@@ -52,4 +52,6 @@ console.error = (message, ...rest) => {
   if (!/not wrapped in act|not configured to support act/.test(message)) logError(message, ...rest);
 };
 
-jest.mock('expo-notifications', () => ({ getPermissionsAsync: async () => ({ status: 'undetermined' }) }));
+jest.mock('expo-notifications', () => require('./notifications').notifications);
+jest.mock('expo-task-manager', () => require('./notifications').taskManager);
+jest.mock('expo-background-task', () => require('./notifications').backgroundTask);

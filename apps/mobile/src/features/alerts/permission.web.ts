@@ -7,6 +7,10 @@ export async function readPermission(): Promise<PermissionState> {
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
 }
 
+export async function askPermission(): Promise<void> {
+  await Notification.requestPermission();
+}
+
 /** A page cannot open the browser's settings, so it says where they are. */
 export function openSettings(): void {
   showToast(translate('alerts.browserSettings'));

@@ -1,4 +1,4 @@
-import type { ListingFilters } from '@haabaan/core/filters';
-
-export const SaveAsWatch = (_: { filters: ListingFilters }): null => null;
+export { WatchEditor } from './editor';
+export { MatchesScreen } from './matches-screen';
+export { SaveAsWatch } from './save-as-watch';
 export { WatchesTab } from './watches-tab';

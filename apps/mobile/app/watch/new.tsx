@@ -1,0 +1,1 @@
+export { WatchEditor as default } from '@/features/watches';

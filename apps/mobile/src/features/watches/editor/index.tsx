@@ -1,0 +1,1 @@
+export { WatchEditor } from './watch-editor';
