@@ -19,6 +19,7 @@ afterEach(async () => {
   await act(signOut);
   await eraseSampleAccounts(app.server);
   phone.reset();
+  require('@/features/alerts/permission-state').useKnownPermission.setState({ status: undefined });
 });
 
 async function beginWatch() {

@@ -24,23 +24,23 @@ export function WatchRow({ watch }: { watch: Watch }): ReactElement {
 
   return (
     <View testID="watch-row" className="rounded-card bg-card">
-      <Tap still href={matchesPath(id)} className="flex-row items-center gap-3 rounded-t-card p-4 web:hover:bg-recess">
-        <View className="flex-1 gap-0.5">
-          <Text weight="semibold" tone={active ? 'ink' : 'muted'} numberOfLines={2}>
+      <Tap still href={matchesPath(id)} className="gap-1 rounded-t-card p-4 web:hover:bg-recess">
+        <View className="min-h-7 flex-row items-center gap-2">
+          <Text weight="semibold" tone={active ? 'ink' : 'muted'} numberOfLines={2} className="flex-1">
             {name}
           </Text>
-          <Text variant="note" tone="muted" numberOfLines={3}>
-            {summaryOf(watch, language)}
-          </Text>
+          {unseenCount > 0 && (
+            <View className="rounded-full bg-action px-2.5 py-1">
+              <Text variant="caption" weight="semibold">
+                {t('watches.unseen', { count: unseenCount })}
+              </Text>
+            </View>
+          )}
+          <Icon name="chevron-forward" size={18} tone="muted" />
         </View>
-        {unseenCount > 0 && (
-          <View className="rounded-full bg-action px-2.5 py-1">
-            <Text variant="caption" weight="semibold">
-              {t('watches.unseen', { count: unseenCount })}
-            </Text>
-          </View>
-        )}
-        <Icon name="chevron-forward" size={18} tone="muted" />
+        <Text variant="note" tone="muted" numberOfLines={3}>
+          {summaryOf(watch, language)}
+        </Text>
       </Tap>
       <View className="flex-row items-center gap-3 border-t border-line py-1 pl-4 pr-1">
         <Toggle label={t('watches.switchNamed', { name })} value={active} disabled={!online} onChange={turn.mutate} />

@@ -6,7 +6,7 @@ export const alerts = defineMessages({
     channel: 'New matches',
     denied: 'Notifications are off. New matches are still counted here.',
     settings: 'Settings',
-    unasked: 'Get a notification on this device when a listing matches.',
+    unasked: 'Get notified of new matches on this device.',
     turnOn: 'Turn on',
     browserSettings: 'Change this in your browser’s site settings, beside the address.',
   },

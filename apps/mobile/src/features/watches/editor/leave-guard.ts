@@ -1,31 +1,65 @@
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Platform } from 'react-native';
-import { useT } from '@/i18n';
+import { translate } from '@/i18n';
 import { askToConfirm } from '@/ui';
 
+interface Form<Values> {
+  unsaved: boolean;
+  /** The address that opens it. */
+  path: string;
+  read: () => Values;
+  restore: (values: Values) => void;
+}
+
+const WEB = Platform.OS === 'web';
+
+let resumed: { path: string; values: unknown } | undefined;
+
+const mayDiscard = (): Promise<boolean> =>
+  askToConfirm({
+    title: translate('watches.discardTitle'),
+    confirmLabel: translate('watches.discard'),
+    cancelLabel: translate('watches.keepEditing'),
+    destructive: true,
+  });
+
 /** Asks before unsaved changes are left behind. Returns the way to let the screen close unasked. */
-export function useLeaveGuard(unsaved: boolean): () => void {
-  const t = useT();
+export function useLeaveGuard<Values>({ unsaved, path, read, restore }: Form<Values>): () => void {
   const navigation = useNavigation();
   const released = useRef(false);
+  const release = (): void => void (released.current = true);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    const question = {
-      title: t('watches.discardTitle'),
-      confirmLabel: t('watches.discard'),
-      cancelLabel: t('watches.keepEditing'),
-      destructive: true,
-    };
-    if (released.current || (await askToConfirm(question))) navigation.dispatch(data.action);
+    if (!released.current && !(await mayDiscard())) return;
+    release();
+    navigation.dispatch(data.action);
+  });
+
+  // The browser's Back button cannot be held up, so the question comes afterwards and the form opens again.
+  const onClosed = useEffectEvent(async () => {
+    if (!WEB || !unsaved || released.current) return;
+    const values = read();
+    if (await mayDiscard()) return;
+    resumed = { path, values };
+    router.push(path);
+  });
+  const onOpened = useEffectEvent(() => {
+    if (resumed?.path === path) restore(resumed.values as Values);
+    resumed = undefined;
   });
   useEffect(() => {
-    if (Platform.OS !== 'web' || !unsaved) return;
+    onOpened();
+    return () => void onClosed();
+  }, []);
+
+  useEffect(() => {
+    if (!WEB || !unsaved) return;
     const ask = (event: Event): void => event.preventDefault();
     window.addEventListener('beforeunload', ask);
     return () => window.removeEventListener('beforeunload', ask);
   }, [unsaved]);
 
-  return () => void (released.current = true);
+  return release;
 }

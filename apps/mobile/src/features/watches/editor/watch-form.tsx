@@ -9,7 +9,7 @@ import { DealToggle, FilterFields } from '@/features/filters';
 import { useT } from '@/i18n';
 import { useOnline } from '@/lib';
 import { Button, Field, FieldError, Row, RowGroup, Screen, Text, Toggle } from '@/ui';
-import { WATCHES_PATH } from '../paths';
+import { editorPath, NEW_WATCH_PATH, WATCHES_PATH } from '../paths';
 import { useLeaveGuard } from './leave-guard';
 import { useWatchActions } from './use-watch-actions';
 
@@ -39,7 +39,7 @@ export function WatchForm({ start, watch, full }: Props): ReactElement {
   const t = useT();
   const online = useOnline();
   // A stored watch may be newer than the list's copy was. What the member has changed stays.
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, getValues, reset } = useForm({
     values: start,
     resetOptions: { keepDirtyValues: true, keepDirty: true },
     resolver,
@@ -49,7 +49,13 @@ export function WatchForm({ start, watch, full }: Props): ReactElement {
   const { field: notify } = useController({ control, name: 'notify' });
   const { field: filters } = useController({ control, name: 'filters' });
   const { isDirty, isValid } = formState;
-  const actions = useWatchActions(watch, useLeaveGuard(isDirty));
+  const release = useLeaveGuard({
+    unsaved: isDirty,
+    path: watch ? editorPath(watch.id) : NEW_WATCH_PATH,
+    read: () => getValues(),
+    restore: (values) => reset(values, { keepDefaultValues: true, keepDirtyValues: false, keepDirty: false }),
+  });
+  const actions = useWatchActions(watch, release);
   const fields = { filters: filters.value, onChange: filters.onChange };
   const busy = actions.saving || actions.removing;
 
