@@ -14,6 +14,7 @@ export function SaveAsWatch({ filters }: { filters: ListingFilters }): ReactElem
       small
       kind="quiet"
       icon="notifications-outline"
+      cramped="label"
       label={t('watches.saveAs')}
       disabled={!useOnline()}
       onPress={() => whenSignedIn(() => router.push(newWatchPath(filters)))}
