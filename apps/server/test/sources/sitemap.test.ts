@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { SourceError } from '../../src/features/sources';
 import { read, serveSite } from './support';
 
@@ -51,6 +51,20 @@ async function startSite(pages) {
 }
 
 describe('a site', () => {
+  it('is read as far as its time allows, and keeps the adverts of the pages that were not reached', async () => {
+    const site = await startSite({ '/a': page(listing()), '/slow': page(listing()) });
+    const before = await site.crawl();
+    const clock = new AbortController();
+    const timeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(clock.signal);
+    onTestFinished(() => timeout.mockRestore());
+    site.pages['/slow'] = () => clock.abort();
+    site.pages['/sitemap.xml'] = urlset({ [`${site.origin}/a`]: '2020-01-01', [`${site.origin}/slow`]: '2020-02-02' });
+
+    const after = await site.crawl(before);
+    expect(site.kinds(after)).toEqual({ '/a': 'unchanged', '/slow': 'refused' });
+    expect(after.rows[1].reason).toMatch(/time ran out/);
+  });
+
   it('gives the listing of a page, whether alone, in a graph or in a list', async () => {
     const { about, ...rest } = listing();
     const site = await startSite({

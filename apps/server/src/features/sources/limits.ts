@@ -1,12 +1,13 @@
 const MB = 1024 * 1024;
 
-/** Every limit on what a source may send. docs/sources.md states them. */
+/** Every limit on what a source may send. docs/limits.md states them. */
 export const LIMITS = {
   /** After any gzip is undone. */
   feedBytes: 2048 * MB,
   /** Past `gzipFreeBytes`, a gzip may expand this many times. Real feeds expand 5 to 50 times. */
   gzipRatio: 500,
   gzipFreeBytes: 32 * MB,
+  /** For a download, or for all the pages of a site. */
   feedMinutes: 30,
   rows: 2_000_000,
   rowCharacters: 256 * 1024,

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { DAY_MS } from '@haabaan/core/calendar';
 import { SourceError } from '../contract';
 import { asSourceError, documentText, type Format } from '../feed';
@@ -11,6 +12,13 @@ import { visitAdvert, type Visit } from '../web/visit';
 import { xmlRecords } from './xml-records';
 
 const PAGES_AT_ONCE = 50;
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+const UNREACHED: Visit = {
+  verdict: {
+    kind: 'unknown',
+    evidence: 'time ran out, and later runs will go on. A higher "requestsPerSecond" reads more',
+  },
+};
 
 /** Every page of a sitemap or an index of them, with its `lastmod`. One sitemap that fails fails them all. */
 async function listPages(client: PoliteClient, source: Source): Promise<Map<string, string>> {
@@ -54,8 +62,14 @@ function isSettled(lastmod: string): boolean {
  * when it cannot be fetched, and the second that it need not be.
  */
 export const sitemap: Format = async (source, rows, { known, signal, onProgress }) => {
-  const client = new PoliteClient({ signal });
-  const pages = await listPages(client, source);
+  // A large or slow site must not hold up the other sources, which are stored with it.
+  const timeUp = AbortSignal.timeout(LIMITS.feedMinutes * 60_000);
+  const ending = AbortSignal.any([signal, timeUp]);
+  setMaxListeners(0, ending);
+  const client = new PoliteClient({ signal: ending });
+  const pages = await listPages(client, source).catch((error: unknown) => {
+    throw timeUp.aborted ? new SourceError(`Its sitemaps took more than ${LIMITS.feedMinutes} minutes`) : error;
+  });
   const refsByPage = new Map<string, string[]>();
   for (const [ref, fingerprint] of known) {
     const page = fingerprint.split('.', 1)[0]!;
@@ -82,7 +96,11 @@ export const sitemap: Format = async (source, rows, { known, signal, onProgress 
       return refs.forEach((ref) => rows.push({ kind: 'unchanged', row, ref }));
     }
 
-    const visit = await visitAdvert(client, url, source);
+    const visit = timeUp.aborted
+      ? UNREACHED
+      : await visitAdvert(client, url, source).catch((error: unknown) =>
+          timeUp.aborted ? UNREACHED : Promise.reject(error),
+        );
     const { verdict } = visit;
     const adverts = advertsIn(url, visit);
     if (verdict.kind === 'dead' || adverts.length > 0) readable++;
@@ -109,7 +127,11 @@ export const sitemap: Format = async (source, rows, { known, signal, onProgress 
 
   const entries = [...pages];
   let done = 0;
-  for (let start = 0; start < entries.length; start += PAGES_AT_ONCE) {
+  // Each day begins somewhere else, so that runs which end early reach every page between them.
+  const batches = Math.ceil(entries.length / PAGES_AT_ONCE);
+  const first = Math.floor(((Math.floor(Date.now() / DAY_MS) * GOLDEN_RATIO) % 1) * batches);
+  for (let turn = 0; turn < batches; turn++) {
+    const start = ((first + turn) % batches) * PAGES_AT_ONCE;
     await Promise.all(
       entries.slice(start, start + PAGES_AT_ONCE).map(async ([url, lastmod], at) => {
         await readPage(start + at + 1, url, lastmod);
