@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { cellOf, cellsNear, kindOf, placeArrivals } from '../../src/features/catalogue/rules/duplicates';
 import { judgeVisits } from '../../src/features/catalogue/rules/links';
 import { pairClosest } from '../../src/features/catalogue/rules/pairing';
+import { countRefusal, emptySummary } from '../../src/features/catalogue/summary';
 import { METRE } from './support';
 
 const seeded = { seed: 7, numRuns: 300 };
@@ -90,4 +91,15 @@ test.each([
   expect(judgeVisits(visits, { at: 0, accepted: false, doubted: false }).filter(({ dies }) => dies)).toHaveLength(
     deaths,
   );
+});
+
+test('one fault in many rows is quoted three times, then counted, so that it hides no other', () => {
+  const summary = emptySummary('A', 'good');
+  for (let row = 1; row <= 100; row++) countRefusal(summary, row, `The price "$${row}" is not in baht`);
+  countRefusal(summary, 101, 'No price');
+  expect(summary.refusals.slice(2)).toEqual([
+    { reason: 'The price "$3" is not in baht', count: 1, rows: [3] },
+    { reason: 'The price "…" is not in baht', count: 97, rows: [4, 5, 6, 7, 8] },
+    { reason: 'No price', count: 1, rows: [101] },
+  ]);
 });

@@ -98,9 +98,9 @@ describe('csv', () => {
     ['a web page', '<!DOCTYPE html><title>Just a moment</title>', /web page/],
   ])('fails on %s', (_, content, message) => expectFailure(readText('csv', content), message));
 
-  it('names the columns that it does not read', async () => {
-    const { unusedColumns } = await readText('csv', 'Code,price,ห้องน้ำ,,Agent\n', { columns: { ref: 'code' } });
-    expect(unusedColumns).toEqual(['ห้องน้ำ', 'Agent']);
+  it('knows the usual Thai headers, and names the columns that it does not read', async () => {
+    const { unusedColumns } = await readText('csv', 'Code,ราคา,ห้องน้ำ,สถานะ,ชั้น,,Agent\n', { columns: { ref: 'code' } });
+    expect(unusedColumns).toEqual(['ชั้น', 'Agent']);
   });
 
   it('fails when a mapped column is gone', () =>
@@ -284,7 +284,7 @@ describe('propertyhub', () => {
 
   it('refuses a condo with no place when there is no default', async () => {
     expect((await readText('propertyhub', feed([studio]))).rows).toMatchObject([
-      { kind: 'refused', reason: 'No place' },
+      { kind: 'refused', reason: expect.stringMatching(/^No place.*"defaults"/) },
     ]);
   });
   it('fails when it holds fewer than it counts', () =>

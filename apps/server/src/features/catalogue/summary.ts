@@ -56,13 +56,19 @@ export function countRemoval({ removed }: SourceSummary, reason: InactiveReason,
 export const REPEATED_REF = 'Its ref is repeated in a row that differs; one of the rows was kept';
 
 const REASONS_KEPT = 50;
+const VALUES_KEPT = 3;
 const ROWS_KEPT = 5;
+
+const withoutValue = (reason: string): string => reason.replace(/(?<=^The [^"]*)"[^"]*"/, '"…"');
 
 export function countRefusal(summary: SourceSummary, row: number, why: string): void {
   const { refusals } = summary;
   const find = (reason: string): RefusedRows | undefined => refusals.find((each) => each.reason === reason);
   // A reason may quote the row, so a broken feed can have as many reasons as rows.
-  const reason = refusals.length < REASONS_KEPT || find(why) ? why : 'Other reasons';
+  const general = withoutValue(why);
+  const quotable = (): boolean => refusals.filter((each) => withoutValue(each.reason) === general).length < VALUES_KEPT;
+  const wanted = find(why) || (!find(general) && quotable()) ? why : general;
+  const reason = refusals.length < REASONS_KEPT || find(wanted) ? wanted : 'Other reasons';
   if (!find(reason)) refusals.push({ reason, count: 0, rows: [] });
   const group = find(reason)!;
   if (group.count++ < ROWS_KEPT) group.rows.push(row);

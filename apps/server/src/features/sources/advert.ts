@@ -36,7 +36,8 @@ function closedReason({ status, price, deal, title, title_th, title_en }: Cells)
 function dealOf(cells: Cells): Deal | Unreadable {
   const deal = readDeal(cells.deal);
   if (deal === 'rent' || deal === 'sale') return deal;
-  if (!cells.deal) return new Unreadable('No deal: it says neither rent nor sale');
+  if (!cells.deal)
+    return new Unreadable('No deal: it says neither rent nor sale. Give "deal" under "columns" or "defaults"');
   if (deal === 'both' && isPeriodic(cells.price, cells.rent_period) && readDeal(cells.price) !== 'both') return 'rent';
   const faults = { both: 'is both rent and sale: give each its own row', holiday: 'is a holiday let' };
   return new Unreadable(`The deal ${quoted(cells.deal)} ${deal ? faults[deal] : 'is neither rent nor sale'}`);

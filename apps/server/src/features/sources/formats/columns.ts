@@ -10,10 +10,18 @@ export function columnKey(name: string): string {
 }
 
 const OTHER_NAMES: Partial<Record<Field, string[]>> = {
+  ref: ['รหัส', 'รหัสทรัพย์'],
+  type: ['ประเภททรัพย์', 'ประเภท'],
+  title: ['ชื่อประกาศ', 'หัวข้อ'],
+  description: ['รายละเอียด'],
+  price: ['ราคา'],
+  city: ['จังหวัด'],
+  area: ['ทำเล'],
+  status: ['สถานะ'],
   lat: ['latitude'],
   lng: ['longitude', 'lon', 'long'],
-  bedrooms: ['bedroom', 'beds'],
-  bathrooms: ['bathroom', 'baths'],
+  bedrooms: ['bedroom', 'beds', 'ห้องนอน'],
+  bathrooms: ['bathroom', 'baths', 'ห้องน้ำ'],
 };
 
 /** Which of `names` holds each field, by position. A column that the source maps to one field is not guessed for another. */

@@ -139,7 +139,11 @@ export function readPlace(own: RawAdvert, defaults: RawAdvert): Located | Unread
     const place = [areaText, cityText].filter(Boolean).join(', ');
     if (ownPin)
       return new Unreadable(`The place ${quoted(place || `${ownPin.lat}, ${ownPin.lng}`)} is outside Thailand`);
-    return new Unreadable(place ? `The place ${quoted(place)} is not known in Thailand` : 'No place');
+    return new Unreadable(
+      place
+        ? `The place ${quoted(place)} is not known in Thailand`
+        : 'No place. Give "city" under "columns" or "defaults"',
+    );
   }
 
   const pin = ownPin && couldBeIn(named, ownPin) ? ownPin : null;
