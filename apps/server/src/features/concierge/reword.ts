@@ -1,7 +1,7 @@
 import type { ListingCard } from '@haabaan/core/listing';
 import { boundedText } from '@haabaan/core/text';
 import { z } from 'zod';
-import { loadListing } from '../listing';
+import { loadListings } from '../listing';
 import { askModel } from '../model';
 import { cuesIn } from './cues';
 import type { Answer, Turn } from './turn';
@@ -29,7 +29,7 @@ function factsOf(home: ListingCard): Partial<ListingCard> {
 export async function reword({ services, voice }: Turn, question: string, builtIn: Answer): Promise<Answer> {
   const { retrieved } = builtIn;
   if (!retrieved || !services.settings.modelUrl) return builtIn;
-  const only = retrieved.length === 1 ? await loadListing(services.db, retrieved[0]!.id) : null;
+  const [only] = retrieved.length === 1 ? await loadListings(services.db, [retrieved[0]!.id]) : [];
   const listings = retrieved.map((home) => ({
     ...factsOf(home),
     description: only?.description.slice(0, MAX_DESCRIPTION),

@@ -1,2 +1,2 @@
-export { loadListing } from './load-listing';
+export { loadListings } from './load-listings';
 export { listingFeature } from './routes';

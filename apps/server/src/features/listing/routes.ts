@@ -4,7 +4,7 @@ import type { Feature } from '../../feature';
 import { Refusal } from '../../http/refusal';
 import { loadCards } from '../cards';
 import { checkIfDue } from '../catalogue';
-import { loadListing } from './load-listing';
+import { loadListings } from './load-listings';
 import { similarHomes } from './similar';
 
 const params = z.object({ id: z.uuid() });
@@ -16,7 +16,7 @@ export const listingFeature: Feature = {
       '/listings/:id',
       { schema: { summary: 'A listing, active or not', params, response: { 200: listingSchema } } },
       async (request) => {
-        const listing = await loadListing(services.db, request.params.id);
+        const [listing] = await loadListings(services.db, [request.params.id]);
         if (!listing) throw noSuchListing();
         checkIfDue(services, listing.id);
         return listing;

@@ -6,7 +6,7 @@ import type { Api } from '../../http/api';
 import { allowEmptyBody } from '../../http/optional-body';
 import { MEMBERS_ONLY, requireMember } from '../../http/session';
 import type { Services } from '../../services';
-import { loadListing } from '../listing';
+import { loadListings } from '../listing';
 import { readSavedList } from './saved-list';
 import { applyTap } from './taps';
 
@@ -33,10 +33,7 @@ export function savedRoutes(api: Api, services: Services): void {
     },
     async (request) => {
       await requireMember(services, request);
-      const items = [];
-      // One at a time, so that taps get their turn at the store.
-      for (const id of request.query.ids) items.push(await loadListing(services.db, id));
-      return { items: items.filter((item) => item !== null) };
+      return { items: await loadListings(services.db, request.query.ids) };
     },
   );
 
