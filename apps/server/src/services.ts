@@ -18,8 +18,7 @@ export interface ListingSearch {
   refresh: () => Promise<void>;
   find: (filters: ListingFilters, sort: Sort, limit: number) => { items: ListingCard[]; total: number };
   count: (filters: ListingFilters) => number;
-  /** Visits every match, cheapest first. */
-  eachPin: (filters: ListingFilters, visit: (pin: Pin) => void) => void;
+  pins: (filters: ListingFilters) => MatchedPins;
   places: () => ListedPlaces;
 }
 
@@ -29,6 +28,15 @@ export interface Pin {
   lng: number;
   /** Monthly, for a rent. */
   price: number;
+}
+
+/** Every active listing, cheapest first. Their coordinates lie side by side, which is many times quicker to scan. */
+export interface MatchedPins {
+  all: readonly Pin[];
+  lats: Float64Array;
+  lngs: Float64Array;
+  /** The places in `all` of those that meet the filters, rising. */
+  matches: Int32Array;
 }
 
 /** What every feature is given. */

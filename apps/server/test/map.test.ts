@@ -2,7 +2,6 @@ import { isWithin, MAX_ZOOM, staysTogether, THAILAND_BOUNDS } from '@haabaan/cor
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { clusterPins } from '../src/features/map/clusters';
-import { pack } from '../src/features/map/packed-pins';
 import { startTestServer } from './support/server';
 
 let server;
@@ -67,7 +66,13 @@ test('every pin in view is in exactly one cluster, at any zoom', () => {
     fc.integer({ min: 0, max: MAX_ZOOM }),
     (pins, zoom) => {
       pins.sort((a, b) => a.price - b.price);
-      const { clusters } = clusterPins(pack(pins), {
+      const matched = {
+        all: pins,
+        lats: Float64Array.from(pins, ({ lat }) => lat),
+        lngs: Float64Array.from(pins, ({ lng }) => lng),
+        matches: Int32Array.from(pins.keys()),
+      };
+      const { clusters } = clusterPins(matched, {
         ...around({ lat: 7.95, lng: 98.35 }, 0.25),
         zoom,
       });

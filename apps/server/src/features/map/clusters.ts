@@ -6,22 +6,34 @@ import {
   type ClusteredMap,
   type Viewport,
 } from '@haabaan/core/map';
-import type { Pin } from '../../services';
-import type { PackedPins } from './packed-pins';
+import type { MatchedPins, Pin } from '../../services';
 
 /** Enough for a 4K window. A viewport that would need more is clustered at a wider zoom. */
 const MAX_CELLS = 10_000;
 
-class Group implements Bounds {
-  count = 0;
-  latSum = 0;
-  lngSum = 0;
+/** The smallest bounds around some points. */
+class Extent implements Bounds {
   south = Infinity;
   west = Infinity;
   north = -Infinity;
   east = -Infinity;
 
-  constructor(public cheapest: Pin) {}
+  reach(lat: number, lng: number): void {
+    if (lat < this.south) this.south = lat;
+    if (lat > this.north) this.north = lat;
+    if (lng < this.west) this.west = lng;
+    if (lng > this.east) this.east = lng;
+  }
+}
+
+class Group extends Extent {
+  count = 0;
+  latSum = 0;
+  lngSum = 0;
+
+  constructor(public cheapest: Pin) {
+    super();
+  }
 
   get lat(): number {
     return this.latSum / this.count;
@@ -51,13 +63,6 @@ class Group implements Bounds {
     const { lat, lng, count, cheapest, south, west, north, east } = this;
     const bounds = { south, west, north, east };
     return { lat, lng, count, listingId: cheapest.id, priceThb: Math.round(cheapest.price), bounds };
-  }
-
-  private reach(lat: number, lng: number): void {
-    if (lat < this.south) this.south = lat;
-    if (lat > this.north) this.north = lat;
-    if (lng < this.west) this.west = lng;
-    if (lng > this.east) this.east = lng;
   }
 }
 
@@ -102,15 +107,19 @@ function joinOverlapping(cells: (Group | undefined)[], { columns, cellWidth, cel
   return cells.filter((group) => group !== undefined);
 }
 
-export function clusterPins({ pins, lats, lngs, bounds }: PackedPins, viewport: Viewport): ClusteredMap {
+export function clusterPins({ all, lats, lngs, matches }: MatchedPins, viewport: Viewport): ClusteredMap {
   const grid = gridOver(viewport);
   const { cellWidth, cellHeight, firstColumn, firstRow, columns, rows } = grid;
   const cells = new Array<Group | undefined>(columns * rows).fill(undefined);
-  for (let at = 0; at < lats.length; at++) {
+  const extent = new Extent();
+  for (let match = 0; match < matches.length; match++) {
+    const at = matches[match]!;
+    extent.reach(lats[at]!, lngs[at]!);
     const column = Math.floor(lngs[at]! / cellWidth) - firstColumn;
     const row = Math.floor(lats[at]! / cellHeight) - firstRow;
     if (column < 0 || column >= columns || row < 0 || row >= rows) continue;
-    (cells[row * columns + column] ??= new Group(pins[at]!)).add(lats[at]!, lngs[at]!);
+    (cells[row * columns + column] ??= new Group(all[at]!)).add(lats[at]!, lngs[at]!);
   }
-  return { clusters: joinOverlapping(cells, grid).map((group) => group.toCluster()), total: pins.length, bounds };
+  const clusters = joinOverlapping(cells, grid).map((group) => group.toCluster());
+  return { clusters, total: matches.length, bounds: matches.length > 0 ? extent : null };
 }

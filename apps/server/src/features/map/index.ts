@@ -6,7 +6,6 @@ import { z } from 'zod';
 import type { Feature } from '../../feature';
 import { clusterPins } from './clusters';
 import { CURSOR_PATTERN, listingsWithin } from './listings-within';
-import { pinsOf } from './packed-pins';
 
 const degrees = (most: number, fallback: number): z.ZodType<number> =>
   z.coerce.number().min(-most).max(most).default(fallback);
@@ -45,7 +44,7 @@ export const mapFeature: Feature = {
           response: { 200: clusteredMapSchema },
         },
       },
-      ({ query }) => clusterPins(pinsOf(services.search, query), query),
+      ({ query }) => clusterPins(services.search.pins(query), query),
     );
     api.get(
       '/map/listings',

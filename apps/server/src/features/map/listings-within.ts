@@ -3,7 +3,6 @@ import { LISTINGS_PER_PAGE, type ListingPage } from '@haabaan/core/listing';
 import { isWithin, type Bounds } from '@haabaan/core/map';
 import type { Pin, Services } from '../../services';
 import { loadCards } from '../cards';
-import { pinsOf } from './packed-pins';
 
 /** The price and id of the last listing of the page before. */
 export const CURSOR_PATTERN = /^\d{1,13}(\.\d{1,20})?_[0-9a-f-]{36}$/;
@@ -19,12 +18,13 @@ export async function listingsWithin(
   const afterPrice = Number(priceText);
   const ahead: Pin[] = [];
   let total = 0;
-  const { pins, lats, lngs } = pinsOf(search, filters);
-  pins.forEach((pin, at) => {
+  const { all, lats, lngs, matches } = search.pins(filters);
+  matches.forEach((at) => {
     if (!isWithin({ lat: lats[at]!, lng: lngs[at]! }, bounds)) return;
     total++;
-    const isAhead = pin.price > afterPrice || (pin.price === afterPrice && pin.id > afterId);
-    if (isAhead && ahead.length <= LISTINGS_PER_PAGE) ahead.push(pin);
+    if (ahead.length > LISTINGS_PER_PAGE) return;
+    const pin = all[at]!;
+    if (pin.price > afterPrice || (pin.price === afterPrice && pin.id > afterId)) ahead.push(pin);
   });
   const page = ahead.slice(0, LISTINGS_PER_PAGE);
   const last = ahead.length > page.length ? page.at(-1) : undefined;

@@ -53,6 +53,15 @@ export function countBits(bits: Bitset): number {
   return count;
 }
 
+export function listBits(bits: Bitset): Int32Array {
+  const positions = new Int32Array(countBits(bits));
+  for (let word = 0, found = 0; word < bits.length; word++) {
+    for (let rest = bits[word]!; rest !== 0; rest &= rest - 1)
+      positions[found++] = word * 32 + 31 - Math.clz32(rest & -rest);
+  }
+  return positions;
+}
+
 /** The first member at or after a position, or -1. */
 export function bitFrom(bits: Bitset, position: number): number {
   for (let word = position >>> 5, mask = -1 << position; word < bits.length; word++, mask = -1) {

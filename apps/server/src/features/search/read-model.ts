@@ -4,7 +4,7 @@ import { LISTINGS_PER_PAGE, type ListedPlaces, type ListingCard, type Portals } 
 import pLimit from 'p-limit';
 import { eachGently } from '../../breathe';
 import type { Database } from '../../db/database';
-import type { ListingSearch, Pin, Services } from '../../services';
+import type { ListingSearch, MatchedPins, Services } from '../../services';
 import { currentRevision, readChanges, readSources } from './changes';
 import { writeCursor, type Cursor } from './cursor';
 import { cardJson, type Entry, type SourceState } from './entry';
@@ -93,8 +93,8 @@ export class ReadModel implements ListingSearch {
     return this.current.snapshot.count(filters);
   }
 
-  eachPin(filters: ListingFilters, visit: (pin: Pin) => void): void {
-    this.current.snapshot.each(filters, visit);
+  pins(filters: ListingFilters): MatchedPins {
+    return this.current.snapshot.pins(filters);
   }
 
   places(): ListedPlaces {

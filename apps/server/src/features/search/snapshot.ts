@@ -1,7 +1,8 @@
 import { conditionsOf, meetsConditions, type Conditions } from '@haabaan/core/filter-rule';
 import type { ListingFilters, Sort } from '@haabaan/core/filters';
 import { eachGently } from '../../breathe';
-import { bitBefore, bitFrom, countBits, hasBit, type Bitset } from './bitset';
+import type { MatchedPins } from '../../services';
+import { bitBefore, bitFrom, countBits, hasBit, listBits, type Bitset } from './bitset';
 import { cheapestFirst, compareKeys, oldestFirst, type Entry, type SortKey } from './entry';
 import { FacetIndex } from './facet-index';
 import { countLeading, mergeSorted, sortGently } from './sorted';
@@ -36,6 +37,7 @@ export class Snapshot {
     /** From a place in age order to a place in price order, and back. */
     private readonly positionOfAge: Int32Array,
     private readonly ageOfPosition: Int32Array,
+    private readonly coordinates: Pick<MatchedPins, 'lats' | 'lngs'>,
     private readonly index: FacetIndex,
   ) {}
 
@@ -44,21 +46,25 @@ export class Snapshot {
     const byPrice = await updated(previous?.byPrice ?? [], added, cheapestFirst);
     const byAge = await updated(previous?.byAge ?? [], added, oldestFirst);
     const [positionOfAge, ageOfPosition] = [new Int32Array(byAge.length), new Int32Array(byAge.length)];
-    await eachGently(byPrice, (entry, position) => void (entry.position = position));
+    const [lats, lngs] = [new Float64Array(byPrice.length), new Float64Array(byPrice.length)];
+    await eachGently(byPrice, (entry, position) => {
+      entry.position = position;
+      lats[position] = entry.lat;
+      lngs[position] = entry.lng;
+    });
     await eachGently(byAge, ({ position }, age) => {
       positionOfAge[age] = position;
       ageOfPosition[position] = age;
     });
-    return new Snapshot(byPrice, byAge, positionOfAge, ageOfPosition, await FacetIndex.build(byPrice));
+    return new Snapshot(byPrice, byAge, positionOfAge, ageOfPosition, { lats, lngs }, await FacetIndex.build(byPrice));
   }
 
   count(filters: ListingFilters): number {
     return countBits(this.index.match(conditionsOf(filters)));
   }
 
-  each(filters: ListingFilters, visit: (entry: Entry) => void): void {
-    const matches = this.index.match(conditionsOf(filters)).slice();
-    for (let at = bitFrom(matches, 0); at >= 0; at = bitFrom(matches, at + 1)) visit(this.byPrice[at]!);
+  pins(filters: ListingFilters): MatchedPins {
+    return { all: this.byPrice, ...this.coordinates, matches: listBits(this.index.match(conditionsOf(filters))) };
   }
 
   page(filters: ListingFilters, request: PageRequest): { found: Found[]; total: number } {
