@@ -1,4 +1,4 @@
-import { destination, pino, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, stdTimeFunctions, type DestinationStream, type Logger } from 'pino';
 import { isOutage } from './db/outage';
 import { describeError } from './describe-error';
 
@@ -10,6 +10,7 @@ export function createLog(level: string, output: DestinationStream = destination
   return pino(
     {
       level,
+      timestamp: stdTimeFunctions.isoTime,
       serializers: { err: describeError },
       hooks: {
         logMethod(args, method) {

@@ -71,6 +71,8 @@ export interface Settings {
   /** Holds the embedded store, media and the generated key. The sample market has a folder of its own. */
   dataDir: string;
   databaseUrl: string | null;
+  /** DATABASE_URL is set, but with no sources file. */
+  databaseUnused: boolean;
   /** Null means the sample market. */
   sourcesFile: string | null;
   signingKey: string | null;
@@ -122,6 +124,7 @@ export function readSettings(environment: Record<string, string | undefined>, { 
     dataDir: resolve(sampleMarket ? join(env.DATA_DIR, 'sample') : env.DATA_DIR),
     // Fictional homes never enter the operator's database.
     databaseUrl: sampleMarket ? null : (env.DATABASE_URL ?? null),
+    databaseUnused: sampleMarket && env.DATABASE_URL !== undefined,
     sourcesFile: sampleMarket ? null : resolve(sourcesFile),
     signingKey: env.SIGNING_KEY ?? null,
     googleClientIds: env.GOOGLE_CLIENT_IDS,

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Command } from 'commander';
 import { OperatorError } from '../operator-error';
@@ -15,8 +16,12 @@ function embeddedSettings(): Settings {
 async function backup(given: string): Promise<void> {
   // A running server may write it, from another working folder.
   const file = resolve(given);
-  const { bytes } = await runTask(embeddedSettings(), 'backup', { file });
-  console.log(`Backed up to ${file} (${(bytes / 1e6).toFixed(1)} MB).`);
+  const settings = embeddedSettings();
+  const folder = storeFolder(settings);
+  // Opening it would make an empty one, whose backup might replace a good file.
+  if (!existsSync(folder)) throw new OperatorError(`There is no store in ${folder}. Check DATA_DIR and SOURCES_FILE.`);
+  const { bytes } = await runTask(settings, 'backup', { file });
+  console.log(`Backed up ${folder} to ${file} (${(bytes / 1e6).toFixed(1)} MB).`);
 }
 
 async function restore(file: string): Promise<void> {
@@ -26,7 +31,7 @@ async function restore(file: string): Promise<void> {
   if ('answer' in claim)
     throw new OperatorError('A server or another haabaan command has the store open. Stop it, then restore.');
   const aside = await restoreStore(file, storeFolder(settings)).finally(claim.ownership.release);
-  console.log(`Restored ${file}.`);
+  console.log(`Restored ${file} to ${storeFolder(settings)}.`);
   if (aside) console.log(`The store that it replaced is kept in ${aside}.`);
 }
 

@@ -28,6 +28,8 @@ export async function ownStore<Answer>(
   const { dataDir, databaseUrl } = settings;
   if (databaseUrl) return { ownership: { location: { url: databaseUrl }, accept: () => {}, release: async () => {} } };
 
+  if (settings.databaseUnused)
+    console.error('There is no SOURCES_FILE or sources.json, so this uses the sample market and not DATABASE_URL.');
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   for (; ; await setTimeout(RETRY_MS)) {
     // An owner that was asleep or busy has a stale lock but a live socket, so the socket is asked first.

@@ -23,8 +23,12 @@ export function runTask<Name extends TaskName>(
     if ('answer' in claim) return claim.answer.output;
     try {
       // Loaded only now, since a command that a server answers needs none of it.
-      const [{ openRuntime }, { taskRunner }] = await Promise.all([import('../runtime'), import('./tasks')]);
-      const runtime = await openRuntime(settings, claim.ownership.location);
+      const { openRuntime } = await import('../runtime');
+      // The features load while the embedded store starts in its thread.
+      const [runtime, { taskRunner }] = await Promise.all([
+        openRuntime(settings, claim.ownership.location),
+        import('./tasks'),
+      ]);
       return await taskRunner(runtime.forJobs)({ name, input }, report).finally(runtime.close);
     } finally {
       await claim.ownership.release();
