@@ -4,6 +4,7 @@ import { EVERYDAY_WORDS } from './everyday-words';
 import { GRAMMAR_WORDS } from './grammar-words';
 import { HOME_WORDS } from './home-words';
 import { Lexicon } from './lexicon';
+import { REGIONS, TOWNS } from './regions';
 import type { NamedPlace } from './token';
 import { Typos } from './typos';
 
@@ -26,10 +27,18 @@ function placesBySpelling(listed: ListedPlaces): Map<string, NamedPlace[]> {
   for (const { en, th, spellings } of CITIES) {
     add({ name: en, city: null }, [en, th, `จังหวัด${th}`, `จ.${th}`, ...spellings]);
   }
+  for (const { city, names, areas } of REGIONS) {
+    // Some adverts give only the region's name as their area.
+    const listedAsOne = listed.cities
+      .flatMap((each) => each.areas.map(({ name }) => name))
+      .filter((name) => names.includes(name));
+    add({ name: names[0]!, city, areas: [...areas, ...listedAsOne] }, names);
+  }
   for (const city of listed.cities) {
     add({ name: city.name, city: null }, [city.name, city.nameTh]);
     for (const area of city.areas) add({ name: area.name, city: city.name }, [area.name, area.nameTh]);
   }
+  for (const { city, names } of TOWNS) add({ name: names[0]!, city }, names);
   return index;
 }
 

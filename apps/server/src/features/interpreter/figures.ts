@@ -49,6 +49,8 @@ function readOne(tokens: Token[], at: number): Figure | undefined {
     if (unit === 'other' && beforeNumber && labelled) break;
     if (unit === 'baht' && beforeNumber && figure.low < LEAST_PRICE) break;
     if (unit) figure.unit = unit;
+    // สองหมื่นกว่า is "twenty-odd thousand".
+    else if (token.text === 'กว่า' && figure.scale > 1 && !beforeNumber) figure.high = figure.low + figure.scale;
     else if (token.kind === 'bound' && token.stands === 'after' && !figure.bound) {
       // "And under 30k" bounds the next number, and "30k + pool" none.
       if (

@@ -48,7 +48,8 @@ export const GRAMMAR_WORDS: Words = [
   ],
   [
     `a night, per night, / night, nightly, a day, per day, / day, daily, a week, per week, / week, weekly, per sqm, / sqm, / m2, per m2,
-    per square, per rai, / rai, ต่อคืน, คืนละ, /คืน, ต่อวัน, วันละ, รายวัน, ไร่ละ, ต่อไร่, ตารางวาละ, วาละ, ตารางเมตรละ, ต่อตารางเมตร`,
+    per square, per rai, / rai, ต่อคืน, คืนละ, /คืน, ต่อวัน, วันละ, รายวัน, ไร่ละ, ต่อไร่, ตารางวาละ, วาละ, ตารางเมตรละ, ต่อตารางเมตร,
+    ผ่อนเดือนละ`,
     { kind: 'period', period: 'other' },
   ],
   [

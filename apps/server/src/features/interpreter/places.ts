@@ -81,7 +81,10 @@ export function readPlaces(text: string, tokens: Token[]): Places {
   for (const { token } of kept) token.used = true;
 
   const unknownPlaces = found.length > 0 ? [] : readUnknownPlaces(text, tokens);
-  const areas = new Set([...kept.flatMap(({ place }) => (place.city ? [place.name] : [])), ...unknownPlaces]);
+  // "Sukhumvit, near Asok" means Asok.
+  const areasOf = ({ name, city, areas }: NamedPlace): string[] =>
+    !city || kept.some(({ place }) => areas?.includes(place.name) && !place.areas) ? [] : (areas ?? [name]);
+  const areas = new Set([...kept.flatMap(({ place }) => areasOf(place)), ...unknownPlaces]);
   return {
     cities: [...cities].slice(0, MAX_PLACES_PER_FILTER),
     areas: [...areas].slice(0, MAX_PLACES_PER_FILTER),

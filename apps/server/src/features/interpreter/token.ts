@@ -4,6 +4,8 @@ export interface NamedPlace {
   name: string;
   /** Null for a city. */
   city: string | null;
+  /** Set for a region. */
+  areas?: string[];
 }
 
 export interface Bound {
