@@ -1,7 +1,7 @@
 import type { ListingCard } from '@haabaan/core/listing';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { photoPath } from './photo-path';
+import { photoPath, photoTag } from './photo-path';
 
 /** When a source last confirmed advert `a` of source `s`. */
 export const ADVERT_CHECKED_AT = sql`greatest(coalesce(a.confirmed_at, s.last_good_read_at), a.link_confirmed_at, a.first_seen_at)`;
@@ -27,10 +27,10 @@ export type CardRow = Omit<UncheckedCard, 'status' | 'inactiveAt' | 'firstSeenAt
   advertId: number;
 };
 
-export function cardOfRow({ advertId, ...row }: CardRow): UncheckedCard {
+export function cardOfRow({ advertId, ...row }: CardRow, photoTags = row.photos.map(photoTag)): UncheckedCard {
   return {
     ...row,
-    photos: row.photos.map((url) => photoPath(advertId, url)),
+    photos: photoTags.map((tag) => photoPath(advertId, tag)),
     status: row.inactiveAt === null ? 'active' : 'inactive',
     inactiveAt: row.inactiveAt === null ? null : new Date(row.inactiveAt).toISOString(),
     firstSeenAt: new Date(row.firstSeenAt).toISOString(),

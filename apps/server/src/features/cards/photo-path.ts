@@ -6,6 +6,6 @@ export function photoTag(sourceUrl: string): string {
 }
 
 /** Where our media store serves a source's photo. It names no URL, so the store fetches only what an advert lists. */
-export function photoPath(advertId: number, sourceUrl: string): string {
-  return `/api/media/${advertId}/${photoTag(sourceUrl)}`;
+export function photoPath(advertId: number, tag: string): string {
+  return `/api/media/${advertId}/${tag}`;
 }

@@ -3,8 +3,9 @@ import { sql } from 'drizzle-orm';
 import { breathe } from '../../breathe';
 import type { Database } from '../../db/database';
 import { catalogue, sources } from '../../db/schema/catalogue';
-import { CARD_COLUMNS, cardOfRow, epochMs, SHOWN_ADVERT, type CardRow } from '../cards';
-import { serialiseCard, type Entry, type SourceState } from './entry';
+import { CARD_COLUMNS, epochMs, SHOWN_ADVERT, type CardRow } from '../cards';
+import type { Entry, SourceState } from './entry';
+import { packCard } from './packed-card';
 
 /** An answer is parsed in one go, so a server that is already taking requests asks for little at a time. */
 const ROWS_PER_QUERY = { atStart: 2000, later: 50 };
@@ -27,7 +28,7 @@ function interner<Value>(make: (key: string) => Value): (key: string) => Value {
 function entryMaker(): (row: ChangedRow) => Entry {
   const word = interner(String) as <Word extends string>(word: Word) => Word;
   const list = interner((key) => JSON.parse(`[${key}]`) as never[]);
-  return ({ revision: _, sourceIds, confirmingSourceIds, confirmedAt, ...row }) => ({
+  return (row) => ({
     id: row.id,
     deal: word(row.deal),
     type: word(row.type),
@@ -42,11 +43,12 @@ function entryMaker(): (row: ChangedRow) => Entry {
     lat: row.lat,
     lng: row.lng,
     firstSeenAt: row.firstSeenAt,
-    card: serialiseCard(cardOfRow(row)),
-    timeOnCard: 0,
-    sourceIds: list(sourceIds),
-    confirmingSourceIds: list(confirmingSourceIds),
-    confirmedAt,
+    sourcePortal: word(row.sourcePortal),
+    packedCard: packCard(row),
+    cardAt: -1,
+    sourceIds: list(row.sourceIds),
+    confirmingSourceIds: list(row.confirmingSourceIds),
+    confirmedAt: row.confirmedAt,
     position: 0,
   });
 }

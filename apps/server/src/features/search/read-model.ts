@@ -5,9 +5,10 @@ import pLimit from 'p-limit';
 import { eachGently } from '../../breathe';
 import type { Database } from '../../db/database';
 import type { ListingSearch, MatchedPins, Services } from '../../services';
+import { CardCache } from './card-cache';
 import { currentRevision, readChanges, readSources } from './changes';
 import { writeCursor, type Cursor } from './cursor';
-import { cardJson, type Entry, type SourceState } from './entry';
+import type { Entry, SourceState } from './entry';
 import { pricesAt, readRepricings, type Repricing } from './repricings';
 import { Snapshot } from './snapshot';
 import { Tallies } from './tallies';
@@ -29,6 +30,7 @@ interface State {
 export class ReadModel implements ListingSearch {
   private state: State | undefined;
   private readonly entries = new Map<string, Entry>();
+  private readonly cards = new CardCache();
   private readonly tallies = new Tallies();
   private readonly oneAtATime = pLimit(1);
 
@@ -74,7 +76,7 @@ export class ReadModel implements ListingSearch {
         : null;
 
     return pageOfCards(
-      page.map(({ entry }) => cardJson(entry, sources)),
+      page.map(({ entry }) => this.cards.json(entry, sources)),
       total,
       nextCursor,
     );
@@ -84,7 +86,9 @@ export class ReadModel implements ListingSearch {
     const { snapshot, sources } = this.current;
     const { found, total } = snapshot.page(filters, { sort, limit });
     return {
-      items: found.map(({ entry }) => JSON.parse(cardJson(entry, sources).toString().slice(0, -1)) as ListingCard),
+      items: found.map(
+        ({ entry }) => JSON.parse(this.cards.json(entry, sources).toString().slice(0, -1)) as ListingCard,
+      ),
       total,
     };
   }
@@ -144,6 +148,7 @@ export class ReadModel implements ListingSearch {
       }
     });
     const snapshot = state && changed.size === 0 ? state.snapshot : await Snapshot.after(state?.snapshot, added);
+    if (!state) for (const entry of added) this.cards.prepare(entry);
     for (const [id, entry] of changed) {
       if (entry) entries.set(id, entry);
       else entries.delete(id);

@@ -1,6 +1,7 @@
 import { stat, type FileHandle } from 'node:fs/promises';
 import { isMainThread, Worker } from 'node:worker_threads';
 import { sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type { Database } from '../../../db/database';
 import type { sources } from '../../../db/schema/catalogue';
 import { workerScript } from '../../../paths';
@@ -16,6 +17,9 @@ const ROWS_PER_PAGE = 5000;
 // Past either, a thread repays the time that it takes to start.
 const LARGE_IN_PAGES = 2;
 const LARGE_IN_BYTES = 2_000_000;
+
+/** Each takes a core and, for a large source, some 150 MB. A server needs both for its requests. */
+const readingThreads = pLimit(isMainThread ? 4 : 2);
 
 /** A source in a run. */
 export interface Feed {
@@ -85,8 +89,9 @@ export async function readFeed(
   const known = await loadKnown(services.db, stored.id);
   const { validator, monthFirst } = stored;
   const job = { source, accepted, dryRun, known, at: at.getTime(), validator, monthFirst, spoolFd: spool.fd };
-  const read = (await isLarge(job)) ? readInThread : readAndCompare;
-  const { summary, differences } = await read(job, { signal: services.stopping, onProgress }).catch((err: Error) => {
+  const context = { signal: services.stopping, onProgress };
+  const read = (await isLarge(job)) ? readingThreads(readInThread, job, context) : readAndCompare(job, context);
+  const { summary, differences } = await read.catch((err: Error) => {
     services.stopping.throwIfAborted();
     // Even a fault of ours costs this source only.
     services.log.error({ err, portal: source.portal }, 'Could not read a source');
