@@ -1,5 +1,5 @@
+import * as Linking from 'expo-linking';
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
-import { Linking } from 'react-native';
 import { preferences } from '@/storage';
 import type { PermissionState } from './permission-state';
 import { prepareChannel } from './tray';
