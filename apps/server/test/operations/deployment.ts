@@ -23,27 +23,21 @@ export const homes = (first, count, fields = {}) =>
     ...fields,
   }));
 
-/** A portal whose feed or advert pages can be held back, to catch a run at that step. */
+/** A portal whose feed can be held back, to catch a run as it reads. */
 export async function startStallingPortal() {
-  const portal = await startPortal('Baan Dee', { checkLinks: true });
+  const portal = await startPortal('Baan Dee');
   portal.entry.location = `${portal.origin}/homes/feed`;
-  const withUrl = (row) => ({ url: `${portal.origin}/homes/${row.ref}`, ...row });
-  const feed = () => ({
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify(portal.rows.map(withUrl)),
-  });
-  let feedHeld = null;
-  Object.defineProperty(portal.pages, 'feed', { get: () => Promise.resolve(feedHeld).then(feed) });
+  const feed = () => ({ headers: { 'content-type': 'application/json' }, body: JSON.stringify(portal.rows) });
+  let held = Promise.resolve();
+  Object.defineProperty(portal.pages, 'feed', { get: () => held.then(feed) });
   return Object.assign(portal, {
     visitsTo: (ref) => portal.visits.filter((each) => each === ref).length,
-    /** Answers nothing for `ref` until the returned function is called. */
-    stall(ref) {
+    /** Forgets the visits so far, and answers no new call for the feed until the returned function is called. */
+    stall() {
       let release;
-      const held = new Promise((resolve) => (release = resolve));
-      if (ref === 'feed') feedHeld = held;
-      else portal.pages[ref] = held;
+      held = new Promise((resolve) => (release = resolve));
       portal.visits.length = 0;
-      return () => release();
+      return release;
     },
   });
 }
@@ -119,6 +113,13 @@ export async function startDeployment() {
     host,
     query,
     secrets,
+    /** Holds up every query on a table until the returned function is called. */
+    async lockTable(name) {
+      const client = new pg.Client(postgres.url).on('error', () => {});
+      await client.connect();
+      await client.query(`begin; lock table ${name}`);
+      return () => client.end();
+    },
     command: (...args) => runCommand(args, env),
     logs: () => processes.map(({ output }) => output.stdout + output.stderr).join('\n'),
     async remove() {

@@ -26,7 +26,7 @@ describe.runIf(POSTGRES_URL)('two server processes in production', () => {
   beforeAll(async () => {
     site = await startDeployment();
     ({ portal } = site);
-    portal.rows = homes(0, 100, { url: undefined });
+    portal.rows = homes(0, 100);
     [one, two] = [await site.host('one'), await site.host('two')];
     await Promise.all([one.start(), two.start()]);
   });
@@ -97,11 +97,10 @@ describe.runIf(POSTGRES_URL)('two server processes in production', () => {
     await one.as(watcher)('POST', '/watches', WATCH);
     await Promise.all([one.stop(), two.stop()]);
     await site.query('delete from runs');
-    const [villa] = addVillas(3);
-    const ref = step === 'reading' ? 'feed' : villa.ref;
-    const release = portal.stall(ref);
+    addVillas(3);
+    const release = step === 'reading' ? portal.stall() : await site.lockTable('match_rounds');
     await one.start();
-    await eventually(() => portal.visitsTo(ref)).toBe(1);
+    await eventually(step === 'reading' ? () => portal.visitsTo('feed') : finishedRuns).toBe(1);
     await two.start();
     const device = await two.connect(watcher);
     const saving = startSaving([one, two], members, listingIds);
@@ -129,10 +128,10 @@ describe.runIf(POSTGRES_URL)('two server processes in production', () => {
   }
 
   test('kill -9 of one, between storing adverts and matching them: the other finishes, and nothing is lost', async () => {
-    const scene = await stallARun('checking links');
+    const scene = await stallARun('matching');
     await one.stop('SIGKILL');
-    scene.release();
-    await eventually(finishedRuns).toBe(1);
+    await scene.release();
+    await eventually(() => scene.device.heard('alert:new')).toHaveLength(1);
     await scene.saving.flowingAt(two);
     await one.start();
 
@@ -158,12 +157,16 @@ describe.runIf(POSTGRES_URL)('two server processes in production', () => {
     device.socket.emit('chat:send', { threadId: thread.id, text: QUESTION });
     await eventually(() => device.heard('chat:error')).toMatchObject([{ code: 'unreachable' }]);
     expect(await site.command('status')).toMatchObject({ code: 1, stderr: expect.stringContaining('Could not open') });
+    const releaseTwo = portal.stall();
     await site.postgres.start();
 
-    // The lock went with the crash, so now both are in a run. Only the one that holds the lock may write.
-    await eventually(() => portal.visitsTo('feed')).toBe(2);
+    // The lock went with the crash, so `two` takes it and does the run while `one` still waits for its feed.
+    await eventually(() => portal.visitsTo('feed')).toBe(1);
     await eventually(() => device.heard('connect').length).toBeGreaterThan(1);
+    releaseTwo();
+    await eventually(finishedRuns).toBe(1);
     scene.release();
+    await eventually(() => one.process.output.stderr).toContain('Lost the connection that held a lock');
     await expectNothingLost(scene);
     expect(saving.statuses).toEqual(new Set([200, 503]));
   });
@@ -205,9 +208,13 @@ describe.runIf(POSTGRES_URL)('two server processes in production', () => {
     site.secrets.push('a-push-token');
     expect((await one.as(member)('PUT', '/me/push-token', { token: 'a-push-token' })).status).toBe(500);
 
-    expect(await Promise.all([one.stop(), two.stop()])).toMatchObject([{ code: 0 }, { code: 0 }]);
+    await eventually(site.logs).toMatch(/22P02[^]*23514/);
     const logs = site.logs();
-    expect(logs).toMatch(/22P02[^]*23514/);
     expect(site.secrets.filter((secret) => logs.includes(secret))).toEqual([]);
+  });
+
+  test('they stop cleanly even while PostgreSQL is down', async () => {
+    await site.postgres.stop('SIGQUIT');
+    expect(await Promise.all([one.stop(), two.stop()])).toMatchObject([{ code: 0 }, { code: 0 }]);
   });
 });

@@ -35,7 +35,7 @@ test('SIGTERM in mid-run, with sockets and requests open, stops cleanly, and the
     onTestFinished(() => server.stop('SIGKILL'));
     return { ...server, call: caller(server.url) };
   };
-  const release = portal.stall('feed');
+  const release = portal.stall();
   const server = await start();
   await eventually(() => portal.visitsTo('feed')).toBe(1);
   if (POSTGRES_URL) {
