@@ -59,13 +59,13 @@ test('Acceptance check 3: a swipe removes a listing, and Undo puts it back where
   await save(a, b);
   const before = (await nok('GET', '/saved')).body.items;
   const page = await openSignedIn(site, '/saved');
-  await swipe(card(page, 'Home B'), { x: -220 });
+  await swipe(page.getByTestId(`swipe-${b}`), { x: -220 });
   await button(page, 'Undo').tap();
   await expect.poll(async () => (await nok('GET', '/saved')).body).toMatchObject({ items: before, revision: 4 });
   await expect.poll(() => titles(page)).toEqual(['Home B', 'Home A']);
 
   await button(card(page, 'Home B'), 'Remove from Saved').press('Enter');
-  await swipe(card(page, 'Home A'), { x: -220 });
+  await swipe(page.getByTestId(`swipe-${a}`), { x: -220 });
   await shown(page, 'Tap the heart on a listing to keep it here.');
   await button(page, 'Undo').waitFor({ state: 'hidden' });
   expect(await savedOnServer()).toEqual([]);

@@ -70,9 +70,45 @@ test('a minimum above the maximum cannot be applied, and closing the panel chang
   await heading(page, '80 homes').waitFor();
 });
 
+/** Until its script has come a plain sheet stands in, so this opens the filters until it gets the one that slides. */
+async function openSlidingFilters(page) {
+  for (;;) {
+    await button(page, 'Filters').tap();
+    await button(page, 'Close').waitFor();
+    if (await page.getByTestId('sliding-sheet').count()) return;
+    await button(page, 'Close').tap();
+  }
+}
+
+test('a sheet opens before its script has come, and Back closes it', async () => {
+  const page = await site.open('/api/health');
+  await page.route(/parts.*\.js/, () => {});
+  await page.goto('/profile', { waitUntil: 'domcontentloaded' });
+  await page.getByRole('tab', { name: 'Search' }).tap();
+  await button(page, 'Filters').tap();
+  await button(page, 'Apply · 80 homes').waitFor();
+  await page.goBack();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+});
+
+test('a sheet that is asked for while it slides away comes back', async () => {
+  const page = await site.open();
+  await openSlidingFilters(page);
+  await page.evaluate(async () => {
+    for (const label of ['Close', 'Bedrooms']) {
+      document.querySelector(`button[aria-label="${label}"]`).click();
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+    window.first = document.querySelector('[aria-modal]');
+  });
+  await page.waitForFunction(() => !window.first?.isConnected);
+  await page.getByRole('radio', { name: 'Studio' }).tap();
+  await button(page, 'Apply · 20 homes').waitFor();
+});
+
 test('a finger drags the filter sheet shut, and scrolls it', async () => {
   const page = await site.open();
-  await button(page, 'Filters').tap();
+  await openSlidingFilters(page);
   await swipe(page.getByRole('group', { name: 'City' }), { y: 160 });
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 
@@ -109,6 +145,8 @@ test('a launch resumes the last search, and a new search starts at its top', asy
 
 test('a search that finds nothing offers to clear the filters', async () => {
   const page = await site.open('/?deal=sale&priceMax=5');
+  await button(page, 'Clear filters').waitFor();
+  expect(await button(page, 'Map').count()).toBe(0);
   await button(page, 'Clear filters').tap();
   await heading(page, '16 homes').waitFor();
 });

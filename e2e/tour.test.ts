@@ -11,7 +11,7 @@ let villa, others;
 beforeAll(async () => {
   await seedWinter(site.server);
   villa = await advertiseVilla(site.server);
-  const home = { titleEn: 'Hillside', titleTh: STACKED_MARKS, description: '', areaName: 'Kamala' };
+  const home = { titleEn: 'Hillside', titleTh: STACKED_MARKS, description: '', city: 'Krabi', areaName: '', lat: 8.06, lng: 98.91 };
   others = await site.server.seed([
     { ...home, deal: 'sale', priceThb: 125_000_000, areaM2: 1500, facilities: ['pool', 'security', 'pet_friendly'] },
     { ...home, status: 'inactive', inactiveReason: 'rented', inactiveAt: new Date('2024-03-01') },
@@ -78,7 +78,9 @@ test.each([
     await find('textbox').press('Enter');
     await review('ai-search', cards(page).first());
     if (!options.profile) await find('button', 'Map', 'แผนที่').click();
-    await page.getByTestId('results-map').getByRole('button', { name: /^7\dK/ }).first().press('Enter');
+    const pin = page.getByTestId('results-map').getByRole('button', { name: /,000/ }).first();
+    const openPin = async () => (await pin.dispatchEvent('click'), page.getByTestId('mini-card').count());
+    await expect.poll(openPin, { interval: 500 }).toBe(1);
     await review('map', page.getByTestId('mini-card'));
 
     await visit('listing', `/listing/${villa.id}`, page.locator('.leaflet-container'));

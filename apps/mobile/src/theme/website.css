@@ -47,8 +47,18 @@ textarea:focus-visible,
 
 [data-tap] {
   transition:
-    transform 120ms ease-out,
+    scale 160ms cubic-bezier(0.2, 0.9, 0.3, 1),
     filter 120ms;
+}
+
+[data-tap]:active:not([aria-disabled='true']) {
+  opacity: 0.8;
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  [data-tap='on']:active {
+    scale: 0.96;
+  }
 }
 
 @media (hover: hover) {

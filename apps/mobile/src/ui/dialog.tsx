@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Modal, View } from 'react-native';
 
@@ -5,21 +6,26 @@ interface Props extends PropsWithChildren {
   title: string;
   width: number;
   onClose: () => void;
+  /** At the foot of the window, in a sheet's shape. */
+  docked?: boolean;
 }
 
 /** A centred panel over a veil. Escape, Android's back button and a press on the veil close it. */
-export function Dialog({ title, width, onClose, children }: Props): ReactElement {
+export function Dialog({ title, width, onClose, docked, children }: Props): ReactElement {
   return (
     <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
-      <View className="flex-1 items-center justify-center p-6">
+      <View className={clsx('flex-1 items-center', docked ? 'justify-end pt-16' : 'justify-center p-6')}>
         <View
           className="absolute inset-0 bg-black/60"
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
         <View
-          className="max-h-full w-full overflow-hidden rounded-sheet border border-line bg-card"
-          style={{ maxWidth: width }}
+          className={clsx(
+            'max-h-full w-full overflow-hidden bg-card',
+            docked ? 'rounded-t-sheet pt-4' : 'rounded-sheet border border-line',
+          )}
+          style={!docked && { maxWidth: width }}
         >
           {children}
         </View>

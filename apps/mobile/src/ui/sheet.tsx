@@ -1,4 +1,12 @@
-import type { ElementType, PropsWithChildren, ReactElement, ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ElementType,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useT } from '@/i18n';
 import { useDesktop } from '@/lib';
@@ -53,20 +61,38 @@ function Panel({ title, onClose, footer, children, Scroller }: Props & { Scrolle
   );
 }
 
-/** A bottom sheet on a phone. A centred dialog at desktop width, or if the website could not fetch the sheet. */
+/** The browser's Back leaves the screen, and must not leave its sheet over the next one. */
+function useCloseOnBack({ open, onClose }: Props): void {
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    if (!open || Platform.OS !== 'web') return;
+    const leave = (): void => close();
+    addEventListener('popstate', leave);
+    return () => removeEventListener('popstate', leave);
+  }, [open]);
+}
+
+/** A bottom sheet on a phone, and a centred dialog at desktop width. */
 export function Sheet(props: Props): ReactElement | null {
+  const { open, title, onClose } = props;
   const desktop = useDesktop();
-  const parts = useGestureParts(props.open && !desktop);
-  if (desktop || parts === null) {
-    return props.open ? (
-      <Dialog title={props.title} width={560} onClose={props.onClose}>
+  const parts = useGestureParts(open && !desktop);
+  useCloseOnBack(props);
+
+  // On a poor signal the sliding sheet's script may not have come. A plain one opens at once, and stays until closed.
+  const [plain, setPlain] = useState(false);
+  if (plain !== (open && (plain || !parts))) setPlain(!plain);
+
+  if (desktop || plain || !parts) {
+    return open ? (
+      <Dialog title={title} width={600} docked={!desktop} onClose={onClose}>
         <Panel {...props} Scroller={ScrollView} />
       </Dialog>
     ) : null;
   }
-  return parts ? (
-    <parts.BottomSheet open={props.open} onClose={props.onClose}>
+  return (
+    <parts.BottomSheet open={open} onClose={onClose}>
       {(Scroller) => <Panel {...props} Scroller={Scroller} />}
     </parts.BottomSheet>
-  ) : null;
+  );
 }

@@ -1,32 +1,18 @@
 import { router } from 'expo-router';
-import { useState, type KeyboardEvent, type MouseEvent, type ReactElement, type ReactNode } from 'react';
-import {
-  Platform,
-  Pressable,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
-import { useReducedMotion } from '@/lib';
+import type { KeyboardEvent, MouseEvent, ReactElement } from 'react';
+import { Platform, type GestureResponderEvent } from 'react-native';
+import { PressArea, type PressAreaProps } from './press-area';
 
-export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface TapProps extends Omit<PressAreaProps, 'onPress'> {
   onPress?: () => void;
   /** A path in the app. On the website this makes a real link, which can open in a new tab. */
   href?: string;
-  /** For large surfaces, which dim when pressed but neither shrink nor brighten. */
-  still?: boolean;
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
 }
 
 const WEB = Platform.OS === 'web';
 
 /** Anything that can be pressed. */
-export function Tap({ href, onPress, still, style, role = href ? 'link' : 'button', ...rest }: TapProps): ReactElement {
-  const [pressed, setPressed] = useState(false);
-  const calm = useReducedMotion() || still;
-
+export function Tap({ href, onPress, style, role = href ? 'link' : 'button', ...rest }: TapProps): ReactElement {
   const press = (event?: GestureResponderEvent): void => {
     if (href && WEB) {
       const click = event as unknown as MouseEvent;
@@ -44,22 +30,12 @@ export function Tap({ href, onPress, still, style, role = href ? 'link' : 'butto
   };
 
   return (
-    <Pressable
+    <PressArea
       role={role}
-      {...(WEB && {
-        href: rest.disabled ? undefined : href,
-        onKeyDown,
-        dataSet: { tap: still || rest.disabled ? 'still' : 'on' },
-      })}
+      {...(WEB && { href: rest.disabled ? undefined : href, onKeyDown })}
       {...rest}
       onPress={press}
-      onPressIn={() => setPressed(true)}
-      onPressOut={() => setPressed(false)}
-      style={[
-        style,
-        pressed && { opacity: 0.8, transform: [{ scale: calm ? 1 : 0.97 }] },
-        rest.disabled && { opacity: 0.45 },
-      ]}
+      style={[style, rest.disabled && { opacity: 0.45 }]}
     />
   );
 }

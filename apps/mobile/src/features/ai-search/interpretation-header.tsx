@@ -1,6 +1,7 @@
 import { filtersToQuery } from '@haabaan/core/filter-query';
 import type { ListingFilters } from '@haabaan/core/filters';
 import { useQuery } from '@tanstack/react-query';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { searchListings } from '@/api/listings';
@@ -13,8 +14,12 @@ import { forgetLastSearch, foundNoFilters, useLastSearch } from './last-search';
 const inQuotes = (phrases: string[]): string => phrases.map((phrase) => `“${phrase}”`).join(', ');
 const spelled = (filters: ListingFilters): string => JSON.stringify(filtersToQuery(filters));
 
-/** What the latest AI search was taken to mean. Its chips follow the filters as they are changed. */
-export function InterpretationHeader({ filters, onChange }: FieldsProps): ReactElement | null {
+/** What the latest AI search was taken to mean. Its chips follow the filters as they are changed. `brief` leaves them out. */
+export function InterpretationHeader({
+  filters,
+  onChange,
+  brief,
+}: FieldsProps & { brief?: boolean }): ReactElement | null {
   const t = useT();
   const language = useLanguage();
   const quota = useQuota('search');
@@ -42,7 +47,7 @@ export function InterpretationHeader({ filters, onChange }: FieldsProps): ReactE
       role="region"
       aria-label={t('aiSearch.understood')}
       testID="interpretation"
-      className="mb-1 mt-2 rounded-card bg-card pb-2 pl-4 pr-1"
+      className={clsx('mb-1 mt-2 rounded-card bg-card pl-4 pr-1', !brief && 'pb-2')}
     >
       <View className="flex-row items-center">
         <Text role="status" variant="label" weight="semibold" className="flex-1">
@@ -50,7 +55,7 @@ export function InterpretationHeader({ filters, onChange }: FieldsProps): ReactE
         </Text>
         <IconButton icon="close" tone="muted" label={t('aiSearch.dismiss')} onPress={forgetLastSearch} />
       </View>
-      {!misread && (
+      {!misread && !brief && (
         <View className="flex-row flex-wrap gap-x-2 pr-3">
           {describeFilters(filters, language).map(({ key, label, without }) => (
             <Chip

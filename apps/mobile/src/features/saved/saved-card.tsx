@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { HomeCard } from '@/features/listings';
 import { useFormats, useT } from '@/i18n';
+import { useDesktop } from '@/lib';
 import { Icon, IconButton, Text, useGestureParts } from '@/ui';
 import { removeWithUndo } from './heart';
 import { useSaved } from './saved-state';
@@ -28,10 +29,11 @@ function PriceMove({ listingId }: { listingId: string }): ReactElement | null {
 }
 
 export const SavedCard = memo(function SavedCard({ listing }: { listing: ListingCard }): ReactElement {
-  const parts = useGestureParts();
+  // The card shows at once, and can be swiped as soon as the gestures' script has come.
+  const desktop = useDesktop();
+  const parts = useGestureParts(!desktop);
   const card = <HomeCard singlePhoto listing={listing} note={<PriceMove listingId={listing.id} />} />;
-  if (parts === undefined) return <View className="h-96 rounded-card bg-card" />;
-  if (parts === null) return card;
+  if (desktop || !parts) return card;
   return (
     // The list reuses cells, and one that was swiped away must not stay away for its next listing.
     <parts.SwipeAway key={listing.id} testID={`swipe-${listing.id}`} onSwiped={() => removeWithUndo(listing.id)}>

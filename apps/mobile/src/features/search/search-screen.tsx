@@ -55,7 +55,7 @@ export function FindHomes(): ReactElement {
 
   const header = (
     <View className="pt-1">
-      <InterpretationHeader {...fields} />
+      <InterpretationHeader {...fields} brief={mapShown && !desktop} />
       <View className="-mr-3 flex-row flex-wrap items-center">
         <Text variant={desktop ? 'heading' : 'callout'} weight="semibold" level={1} aria-live="polite" className="grow">
           {total === undefined ? t('tabs.search') : t('search.count', { count: total })}

@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { photoAddress } from '@/api/listings';
 import { useT } from '@/i18n';
 import { Photo } from '../photo';
+import { useOwnTouches } from './own-touches';
 import type { Zoom } from './use-zoom';
 
 interface Props {
@@ -28,6 +29,8 @@ export function PhotoStage({ photos, index, width, zoom, onStep }: Props): React
   const turning = useSharedValue(false);
   useEffect(() => position.set(withTiming(index, { duration: 220 })), [index, position]);
   const strip = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * width }] }));
+
+  const ownTouches = useOwnTouches(() => true);
 
   const pinch = Gesture.Pinch()
     .withTestId('pinch')
@@ -59,6 +62,7 @@ export function PhotoStage({ photos, index, width, zoom, onStep }: Props): React
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View collapsable={false} className="flex-1 overflow-hidden">
+        <View ref={ownTouches} className="flex-1" />
         <Animated.View style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }, strip]}>
           {photos.map(
             (path, page) =>

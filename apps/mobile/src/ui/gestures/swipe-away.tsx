@@ -22,7 +22,7 @@ export function SwipeAway({ testID, onSwiped, children }: Props): ReactElement {
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
   const dragging = useSharedValue(false);
-  const ownTouches = useOwnTouches(dragging);
+  const ownTouches = useOwnTouches(() => dragging.value);
   const front = useAnimatedStyle(() => ({ transform: [{ translateX: offset.value }] }));
   const behind = useAnimatedStyle(() => ({ opacity: Math.min(1, -offset.value / FAR_ENOUGH) }));
 
@@ -46,7 +46,7 @@ export function SwipeAway({ testID, onSwiped, children }: Props): ReactElement {
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} style={{ flexGrow: 1, overflow: 'hidden', borderRadius: radii.card }}>
+      <View testID={testID} collapsable={false} style={{ flexGrow: 1, overflow: 'hidden', borderRadius: radii.card }}>
         <Animated.View style={[{ position: 'absolute', inset: 0, backgroundColor: colors['danger-fill'] }, behind]}>
           <View className="flex-1 items-end justify-center pr-8">
             <Icon name="heart-dislike-outline" size={28} />
