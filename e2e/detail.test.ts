@@ -92,6 +92,7 @@ test('fingers turn and zoom the photos', async () => {
   await heading(page, 'Pool villa by the sea').waitFor();
   await pinch(page, 160);
   await heading(page, 'Photo 1 of 3').waitFor();
+  expect(await page.evaluate(() => visualViewport.scale)).toBe(1);
   await swipe(page.getByTestId('photo-frame'), { x: -240 });
   await heading(page, 'Photo 2 of 3').waitFor();
   const sharpest = page.waitForResponse(/size=high/);

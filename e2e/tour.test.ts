@@ -1,4 +1,5 @@
 import { beforeAll, expect, test } from 'vitest';
+import { matchWatches } from '../apps/server/src/features/watches';
 import { seedWinter } from '../apps/server/test/pulse/winter';
 import { axeViolations, cards, clippedText, layoutShift, screenshot, setUpWebsite, wording } from './support';
 import { advertiseVilla } from './support/homes';
@@ -6,21 +7,29 @@ import { callerFor, chooseSampleAccount, eraseSampleAccounts } from './support/s
 
 const site = setUpWebsite();
 const STACKED_MARKS = 'ที่ตั้ง ผู้ใช้ น้ำ';
+const KRABI = {
+  titleEn: 'Hillside',
+  titleTh: STACKED_MARKS,
+  description: '',
+  city: 'Krabi',
+  areaName: '',
+  lat: 8.06,
+  lng: 98.91,
+};
 let villa, others;
 
 beforeAll(async () => {
   await seedWinter(site.server);
   villa = await advertiseVilla(site.server);
-  const home = { titleEn: 'Hillside', titleTh: STACKED_MARKS, description: '', city: 'Krabi', areaName: '', lat: 8.06, lng: 98.91 };
   others = await site.server.seed([
-    { ...home, deal: 'sale', priceThb: 125_000_000, areaM2: 1500, facilities: ['pool', 'security', 'pet_friendly'] },
-    { ...home, status: 'inactive', inactiveReason: 'rented', inactiveAt: new Date('2024-03-01') },
+    { ...KRABI, deal: 'sale', priceThb: 125_000_000, areaM2: 1500, facilities: ['pool', 'security', 'pet_friendly'] },
+    { ...KRABI, status: 'inactive', inactiveReason: 'rented', inactiveAt: new Date('2024-03-01') },
   ]);
 });
 
-/** Names, and listings' own words, which stay as they are in either language. */
+/** References, names and listings' own words, which stay as they are in either language. */
 const AS_GIVEN =
-  /Five minutes from the beach|Test Portal|OpenStreetMap|Google|English|DELETE|Alpha|Beta|Alex|Nok|CSV|AI|ไทย|ที่ตั้ง ผู้ใช้ น้ำ/g;
+  /[\da-f-]{36}|Five minutes from the beach|Test Portal|OpenStreetMap|Google|English|DELETE|Alpha|Beta|Alex|Nok|CSV|AI|ไทย|ที่ตั้ง ผู้ใช้ น้ำ/g;
 const FOREIGN = { th: /[a-z]{2,}/gi, en: /[\u0e00-\u0e7f]+/g };
 
 test.each([
@@ -103,6 +112,13 @@ test.each([
     await find('button', 'Select to compare', 'เลือกเพื่อเทียบ').click();
     await review('choosing', find('checkbox'));
     await visit('compare', `/compare?ids=${saved}`, find('table'));
+
+    const { body: watch } = await nok('POST', '/watches', { name: STACKED_MARKS, deal: 'sale', cities: ['Krabi'] });
+    await site.server.seed([{ ...KRABI, deal: 'sale', priceThb: 3_000_000 }]);
+    await matchWatches(site.server.services);
+    await visit('watches', '/watches', page.getByTestId('watch-row'));
+    await visit('matches', `/watch/${watch.id}`, cards(page).first());
+    await visit('watch-editor', `/watch/${watch.id}/edit`, find('checkbox'));
 
     await visit('concierge', '/concierge', find('heading', 'Ask about homes', 'ถามเรื่องบ้าน'));
     await find('button', 'New chat', 'แชตใหม่').click();

@@ -37,7 +37,8 @@ export function Carousel({ photos, title, onPress, hero }: Props): ReactElement 
   return (
     <View
       {...mark('ringed')}
-      className={clsx('flex-1', desktop && 'group', !hero && 'rounded-t-card')}
+      // The pinch that opens the photos must not also zoom the browser's page.
+      className={clsx('flex-1', desktop && 'group', hero ? 'web:touch-pan-x web:touch-pan-y' : 'rounded-t-card')}
       onPointerEnter={() => setReached(true)}
       onTouchStart={({ nativeEvent }) => {
         setReached(true);

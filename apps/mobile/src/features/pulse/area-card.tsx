@@ -23,14 +23,15 @@ function stepFor(price: string, windowWidth: number): TypeStep {
 interface TileProps {
   deal: Deal;
   figures: Figures;
+  step: TypeStep;
   selected: boolean;
   onPress: () => void;
 }
 
-function DealTile({ deal, figures, selected, onPress }: TileProps): ReactElement {
+function DealTile({ deal, figures, step, selected, onPress }: TileProps): ReactElement {
   const t = useT();
   const phrases = usePhrases();
-  const { width } = useWindowDimensions();
+  const narrow = useWindowDimensions().width < 360;
   const { medianPriceThb: median, changePct, listingCount, newCount } = figures;
   return (
     <Tap
@@ -53,7 +54,7 @@ function DealTile({ deal, figures, selected, onPress }: TileProps): ReactElement
         </Text>
       ) : (
         <>
-          <Text variant={stepFor(withSeparators(median), width)} weight="semibold">
+          <Text variant={step} weight="semibold">
             {withSeparators(median)}
           </Text>
           <Text variant="caption" tone="muted">
@@ -72,7 +73,9 @@ function DealTile({ deal, figures, selected, onPress }: TileProps): ReactElement
       )}
       {listingCount !== null && (
         <Text variant="caption" tone="muted" className="mt-auto pt-0.5">
-          {`${t('pulse.listings', { count: listingCount })} · ${t('pulse.newCount', { count: newCount ?? 0 })}`}
+          {[t('pulse.listings', { count: listingCount }), t('pulse.newCount', { count: newCount ?? 0 })].join(
+            narrow ? '\n' : ' · ',
+          )}
         </Text>
       )}
     </Tap>
@@ -85,6 +88,8 @@ export function AreaCard({ area, week }: { area: AreaPulse; week?: BangkokDay })
   const phrases = usePhrases();
   const [chosen, choose] = useState<Deal>();
   const deal = chosen ?? DEALS.find((each) => area[each].medianPriceThb !== null) ?? 'rent';
+  const dearest = Math.max(...DEALS.map((each) => area[each].medianPriceThb ?? 0));
+  const step = stepFor(withSeparators(dearest), useWindowDimensions().width);
   return (
     <View testID="area-card" className="grow gap-3 rounded-card bg-card px-4 pb-4 pt-2">
       <Tap still href={areaPath(area.place, { week, deal })} className="-mb-1 min-h-11 flex-row items-center gap-2">
@@ -98,7 +103,14 @@ export function AreaCard({ area, week }: { area: AreaPulse; week?: BangkokDay })
       </Tap>
       <View role="radiogroup" aria-label={t('pulse.charted')} className={clsx('gap-2', !isLargeText() && 'flex-row')}>
         {DEALS.map((each) => (
-          <DealTile key={each} deal={each} figures={area[each]} selected={each === deal} onPress={() => choose(each)} />
+          <DealTile
+            key={each}
+            deal={each}
+            figures={area[each]}
+            step={step}
+            selected={each === deal}
+            onPress={() => choose(each)}
+          />
         ))}
       </View>
       <PriceChart history={area.history} deal={deal} height={184} />

@@ -32,6 +32,7 @@ export function useFilterPanel({ filters, onChange }: FieldsProps): [ReactElemen
         <View className="flex-row gap-3">
           <Button
             kind="secondary"
+            className="!px-4"
             label={t('filters.reset')}
             onPress={() => setDraft(Object.assign({ ...draft }, ...sections.map((section) => CLEARED[section])))}
           />

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { Image } from 'expo-image';
 import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -61,9 +62,7 @@ export function TopNavigation(): ReactElement {
     >
       <SkipLink label={t('shell.skip')} onPress={focusScreen} />
       <Tap href="/" className="mr-3 min-h-11 flex-row items-center gap-2.5 rounded-control">
-        <View className="h-8 w-8 items-center justify-center rounded-[10px] bg-action">
-          <Icon name="home" size={17} />
-        </View>
+        <Image source="/icon.svg" accessibilityLabel="" style={{ width: 32, height: 32, borderRadius: 9 }} />
         <Text variant="title" weight="bold">
           {t('common.appName')}
         </Text>

@@ -19,7 +19,7 @@ export function Filmstrip({ photos, index, width, onChoose }: Props): ReactEleme
   const t = useT();
   const scroller = useRef<ScrollView>(null);
   useEffect(() => {
-    scroller.current?.scrollTo({ x: Math.max(0, (index + 0.5) * (FRAME.width + GAP) - width / 2) });
+    if (width > 0) scroller.current?.scrollTo({ x: Math.max(0, (index + 0.5) * (FRAME.width + GAP) - width / 2) });
   }, [index, width]);
   return (
     <ScrollView
