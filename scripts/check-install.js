@@ -78,6 +78,7 @@ try {
   mkdirSync(folder);
   // Without one, npm would install into the nearest folder above that has one.
   writeFileSync(join(folder, 'package.json'), '{}');
+  // Strict about engines: package.json names light-my-request only to keep Fastify off releases that want Node 22.
   console.log(npm(['install', '--engine-strict', '--no-audit', '--no-fund', SOURCES[kind](scratch)], folder).trim());
   await serveAndUse(folder);
   console.log(`Installed from ${kind}, Haabaan serves the website and the sample market.`);
