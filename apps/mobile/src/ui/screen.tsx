@@ -84,7 +84,7 @@ export function Screen({
                 onPress={() => goBack(back === true ? '/' : back)}
               />
             )}
-            <Text variant={back ? 'title' : 'hero'} level={1} numberOfLines={2} className="flex-1">
+            <Text variant={back ? 'title' : 'hero'} level={1} numberOfLines={2} className="min-w-0 flex-1">
               {title}
             </Text>
             {actions}

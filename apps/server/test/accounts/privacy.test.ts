@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { matchWatches } from '../../src/features/watches';
 import { caller, startTestServer } from '../support/server';
 import { listen, signInAs } from './support';
 
@@ -50,6 +51,8 @@ beforeAll(async () => {
   await call('PATCH', '/me', { favouriteAreas: [SECRET] });
   await call('PUT', '/me/push-token', { token: SECRET });
   await call('POST', '/watches', { name: SECRET, deal: 'rent' });
+  await server.seed([{}]);
+  expect(await matchWatches(server.services)).toEqual({ matches: 1, alerts: 1 });
   await call('POST', '/ai-search', { text: 'condo in Patong', language: 'en' });
   const threadId = (await call('POST', '/threads', {})).body.id;
   const { socket } = await listen(server.url, nok.accessToken);

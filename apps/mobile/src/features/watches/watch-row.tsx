@@ -26,7 +26,7 @@ export function WatchRow({ watch }: { watch: Watch }): ReactElement {
     <View testID="watch-row" className="rounded-card bg-card">
       <Tap still href={matchesPath(id)} className="gap-1 rounded-t-card p-4 web:hover:bg-recess">
         <View className="min-h-7 flex-row items-center gap-2">
-          <Text weight="semibold" tone={active ? 'ink' : 'muted'} numberOfLines={2} className="flex-1">
+          <Text weight="semibold" tone={active ? 'ink' : 'muted'} numberOfLines={2} className="min-w-0 flex-1">
             {name}
           </Text>
           {unseenCount > 0 && (

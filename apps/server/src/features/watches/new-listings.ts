@@ -1,7 +1,8 @@
 import { comparablePrice } from '@haabaan/core/money';
 import { sql } from 'drizzle-orm';
+import { eachGently } from '../../breathe';
 import type { Database } from '../../db/database';
-import type { Priced } from '../search';
+import { sortGently, type Priced } from '../search';
 
 const ROWS_PER_QUERY = 2000;
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
@@ -35,10 +36,10 @@ export async function readNewListings(db: Database, after: number, upTo: number)
       ) h on true
       left join lateral (select * from adverts where id = l.advert_id and h.revision is not null offset 0) a on true
       order by l.revision, l.id`);
-    for (const { revision: _, seenIn, ...row } of rows) {
+    await eachGently(rows, ({ revision: _, seenIn, ...row }) => {
       if (seenIn !== null) found.set(row.id, { ...row, seenIn, price: comparablePrice(row.priceThb, row.rentPeriod) });
-    }
-    if (rows.length < ROWS_PER_QUERY) return [...found.values()].sort((a, b) => a.price - b.price);
+    });
+    if (rows.length < ROWS_PER_QUERY) return sortGently([...found.values()], (a, b) => a.price - b.price);
     last = rows.at(-1)!;
   }
 }
