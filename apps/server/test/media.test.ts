@@ -7,11 +7,12 @@ import { inArray } from 'drizzle-orm';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
-import { adverts, sources } from '../src/db/schema/catalogue';
+import { adverts, runs, sources } from '../src/db/schema/catalogue';
 import { savedListings } from '../src/db/schema/saved';
 import { tendMedia } from '../src/features/media';
 import { fetchAhead } from '../src/features/media/fetch-ahead';
 import { MAX_PHOTO_BYTES } from '../src/features/media/media-store';
+import { runIfDue } from '../src/jobs/daily-run';
 import { startTestServer } from './support/server';
 
 let server, portal, origin;
@@ -154,7 +155,7 @@ test('fetching ahead keeps to its budget: saved listings first, then the newest 
   await listingWith({ 'older-1': bytes });
   await listingWith({ 'newest-1': bytes, 'newest-2': bytes });
   requested.length = 0;
-  await fetchAhead(server.services, 3);
+  await fetchAhead(server.services, { budget: 3 });
   expect(requested).toEqual(['saved-1', 'saved-2', 'newest-1']);
 });
 
@@ -170,6 +171,33 @@ test("fetching ahead keeps to a source's rate, and leaves alone one that has it 
   await fetchAhead(server.services);
   expect(requested).toEqual(['slow-1']);
   await server.services.db.update(sources).set({ photosPerSecond: 1000 });
+});
+
+test("the hourly job fetches the photos of a listing saved since the day's run, and no others", async () => {
+  const { db, now } = server.services;
+  const bytes = picture('khaki').jpeg().toBuffer();
+  await fetchAhead(server.services);
+  server.setTime(Date.now());
+  await db.insert(runs).values({ at: now(), startedAt: now(), finishedAt: now() });
+  await listingWith({ 'not-saved': bytes });
+  await save(await listingWith({ 'just-saved': bytes }));
+  requested.length = 0;
+  await runIfDue(server.services);
+  await server.services.exclusively('media', async () => {});
+  expect(requested).toEqual(['just-saved']);
+  await fetchAhead(server.services);
+});
+
+test('a damaged photo gives a picture or the stand-in', async () => {
+  const whole = await picture('teal', 60, 40).jpeg().toBuffer();
+  const edits = fc.array(fc.tuple(fc.nat(whole.length - 1), fc.nat(255)), { minLength: 1, maxLength: 4 });
+  const damaged = fc.sample(edits, { seed: 7, numRuns: 30 }).map((changes, index) => {
+    const bytes = Buffer.from(whole);
+    for (const [at, byte] of changes) bytes[at] = byte;
+    return [`damaged-${index}`, bytes];
+  });
+  const { photos } = await listingWith(Object.fromEntries(damaged), { portalName: 'Damaged', photosPerSecond: null });
+  for (const path of photos) expect(await load(path)).toMatchObject({ status: 200, format: 'webp' });
 });
 
 test('photos stay while a listing is active or saved, and are cleared a month after neither', async () => {

@@ -1,7 +1,7 @@
 import { bangkokDay, dayStart, HOUR_MS } from '@haabaan/core/calendar';
 import { sql } from 'drizzle-orm';
 import { hasRunSince, ingestSources, type IngestOptions, type RunSummary } from '../features/catalogue';
-import { tendMedia } from '../features/media';
+import { keepSavedPhotos, tendMedia } from '../features/media';
 import { buildPulse } from '../features/pulse';
 import { catchUpSampleMarket, withSampleSources } from '../features/sample-market';
 import { loadSources, type Source } from '../features/sources';
@@ -54,6 +54,7 @@ export function runIfDue(services: Services): Promise<void> {
   return services.exclusively(LOCK, async () => {
     if (await hasRunSince(db, lastDueAt(services.now()))) {
       await matchWatches(services);
+      services.inBackground("keeping saved listings' photos", () => keepSavedPhotos(services));
     } else {
       const { sources } = await wholeRun(services, { sourcesFile: settings.sourcesFile }, quietly);
       for (const { portal, outcome, error, held } of sources)

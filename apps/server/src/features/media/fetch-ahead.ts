@@ -32,16 +32,19 @@ async function missingPhotos({ db, now }: Services, adverts: SQL, limit: number)
 }
 
 /** Fetches saved listings' photos, which must outlive their adverts, and then the covers that search shows first. */
-export async function fetchAhead(services: Services, budget = PHOTOS_AHEAD_PER_RUN): Promise<void> {
+export async function fetchAhead(
+  services: Services,
+  { budget = PHOTOS_AHEAD_PER_RUN, savedOnly = false } = {},
+): Promise<void> {
   const store = mediaStoreOf(services);
   const endsAt = performance.now() + TIME_AHEAD_MS;
   let left = budget;
   const byHost = new Map<string, Wanted[]>();
-  for (const adverts of [OF_SAVED, NEWEST_COVERS]) {
+  for (const adverts of savedOnly ? [OF_SAVED] : [OF_SAVED, NEWEST_COVERS]) {
     for (const photo of await missingPhotos(services, adverts, left)) {
       const queue = byHost.get(hostOf(photo.url)) ?? [];
       if (queue.some(({ url, origin }) => url === photo.url && origin === photo.origin)) continue;
-      byHost.set(hostOf(photo.url), queue.concat(photo));
+      byHost.set(hostOf(photo.url), [...queue, photo]);
       left--;
     }
   }
