@@ -66,7 +66,7 @@ describe('in one process', () => {
   });
 });
 
-test('a large feed, which a thread reads, agrees with a small one', async () => {
+test('a large feed, which has a thread to itself, agrees with a small one', async () => {
   const server = await startTestServer();
   onTestFinished(() => server.close());
   const ingest = async (rows) => {
@@ -87,6 +87,32 @@ test('a large feed, which a thread reads, agrees with a small one', async () => 
     error: expect.stringMatching(/price/),
   });
   expect(await inconsistentListings(server.services.pool)).toEqual([]);
+});
+
+test("a server's run shares the store with requests, and ends between two transactions when the server stops", async () => {
+  const server = await startTestServer();
+  onTestFinished(() => server.close());
+  const { pool } = server.services;
+  const sources = await loadSources(await writeFeeds(server.dir, 3000));
+  let running = true;
+  const run = ingestSources(server.services, { sources }, () => {}).finally(() => (running = false));
+  const echo = async (name) => {
+    for (let turn = 0; running; turn++)
+      expect((await pool.query('select $1::text as said', [name + turn])).rows).toEqual([{ said: name + turn }]);
+  };
+  await Promise.all([run, echo('a'), echo('b')]);
+  expect((await server.call('GET', '/portals')).body.items.map((portal) => portal.listingCount)).toEqual([
+    750, 750, 750, 750,
+  ]);
+
+  await writeFeeds(server.dir, 6000);
+  const stopped = ingestSources(
+    server.services,
+    { sources },
+    ({ step }) => step.startsWith('Storing') && server.drain(),
+  );
+  await expect(stopped).rejects.toThrow(/aborted/);
+  expect(await inconsistentListings(pool)).toEqual([]);
 });
 
 test('kill -9 at random points of a run ends in the same catalogue as an unbroken run', async () => {

@@ -1,8 +1,9 @@
+import { gzipSync } from 'node:zlib';
 import { loadBuffer } from 'cheerio';
 import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 import { beforeAll, expect, it } from 'vitest';
-import { parseSources, SourceError } from '../../src/features/sources';
+import { createLinkChecker, parseSources, SourceError } from '../../src/features/sources';
 import { AdvertReader } from '../../src/features/sources/advert';
 import { FIELDS } from '../../src/features/sources/fields';
 import { loadDistricts } from '../../src/features/sources/values/districts';
@@ -10,7 +11,7 @@ import { goneNotice } from '../../src/features/sources/web/gone-notice';
 import { listingsIn } from '../../src/features/sources/web/json-ld';
 import { redirectTarget } from '../../src/features/sources/web/redirects';
 import { OperatorError } from '../../src/operator-error';
-import { readText, sourceOf } from './support';
+import { read, readText, serveSite, sourceOf } from './support';
 
 beforeAll(loadDistricts);
 
@@ -54,22 +55,77 @@ const DOCUMENTS = {
     '{"listingCount":1,"listingData":[{"refNo":"1","postType":"FOR_SALE","propertyType":"HOME","price":{"forSale":{"price":900000}},"location":{"lat":7.8,"lng":98.3}}]}',
 };
 
-it.each(Object.entries(DOCUMENTS))('reads damaged %s, or fails with a SourceError', async (format, document) => {
+/** A document with a few bytes cut out or put in. */
+function damaged(document) {
   const insert = fc.oneof(
     madeOf([...'"\',;\n\r{}[]:<>/&\\ \0', '\\ud800', 'null', '<a>']).map((piece) => Buffer.from(piece)),
     fc.uint8Array({ maxLength: 4 }),
   );
   const edits = fc.array(fc.tuple(fc.nat(document.length), fc.nat(12), insert), { minLength: 1, maxLength: 3 });
-  const check = async (changes) => {
-    const bytes = changes.reduce(
+  return edits.map((changes) =>
+    changes.reduce(
       (all, [at, cut, added]) => Buffer.concat([all.subarray(0, at), added, all.subarray(at + cut)]),
       Buffer.from(document),
-    );
-    const outcome = await readText(format, bytes).catch((error) => error);
-    if (outcome instanceof Error) expect(outcome).toBeInstanceOf(SourceError);
-    else outcome.rows.forEach(expectStorable);
+    ),
+  );
+}
+
+async function expectRowsOrSourceError(reading) {
+  const outcome = await reading.catch((error) => error);
+  if (outcome instanceof Error) expect(outcome).toBeInstanceOf(SourceError);
+  else outcome.rows.forEach(expectStorable);
+}
+
+it.each([
+  ...Object.entries(DOCUMENTS).map(([format, document]) => [format, format, document]),
+  ['jsonl', 'json', `${JSON.stringify(GOOD)}\n${JSON.stringify({ ...GOOD, ref: 2, posted_at: '03/04/2026' })}\n`],
+  ['csv.gz', 'csv', gzipSync(DOCUMENTS.csv)],
+])('reads damaged %s, or fails with a SourceError', async (ending, format, document) => {
+  const check = (bytes) => expectRowsOrSourceError(readText(format, bytes, { location: `feed.${ending}` }));
+  await fc.assert(fc.asyncProperty(damaged(document), check), runs(400));
+});
+
+it('reads a site whose sitemap and robots.txt are damaged, or fails with a SourceError', async () => {
+  const site = await serveSite({ '/1': '<h1>Condo</h1>' });
+  // The address itself stays whole, so that no other host is visited.
+  const around = fc.tuple(damaged('<urlset><url><lastmod>2026-02-01</lastmod>'), damaged('</url></urlset>'));
+  const check = ([start, end], robots) => {
+    site.pages['/sitemap.xml'] = Buffer.concat([start, Buffer.from('<loc>/1</loc>'), end]);
+    site.pages['/robots.txt'] = robots;
+    return expectRowsOrSourceError(read({ format: 'sitemap', location: `${site.origin}/sitemap.xml` }));
   };
-  await fc.assert(fc.asyncProperty(edits, check), runs(400));
+  await fc.assert(
+    fc.asyncProperty(around, damaged('User-agent: *\nDisallow: /search*\nAllow: /$\n'), check),
+    runs(150),
+  );
+});
+
+it('gives a verdict on any answer to a visit', async () => {
+  const site = await serveSite();
+  const source = sourceOf({ format: 'csv', location: `${site.origin}/feed` });
+  const value = madeOf([
+    'gzip',
+    'text/html',
+    '; charset=',
+    'tis-620',
+    'utf-16',
+    'x-user-defined',
+    '"',
+    '-',
+    'x',
+    '\xe0',
+  ]);
+  const headers = fc.dictionary(fc.constantFrom('content-type', 'content-encoding', 'retry-after', 'date'), value);
+  const check = async (status, sent, body) => {
+    site.pages['/1'] = [status, sent, body];
+    const { kind } = await createLinkChecker().check(`${site.origin}/1`, source);
+    expect(['alive', 'dead', 'unreachable', 'unknown']).toContain(kind);
+  };
+  const status = fc.constantFrom(200, 200, 202, 301, 403, 404, 503);
+  await fc.assert(
+    fc.asyncProperty(status, headers, damaged('<meta charset="utf-8"><h1>ขายแล้ว</h1>'), check),
+    runs(200),
+  );
 });
 
 it.each(['json', 'trovit', 'propertyhub'])('fails on %s cut at any point', async (format) => {

@@ -59,6 +59,7 @@ export async function startTestServer(environment = {}, { features = [] } = {}) 
     app,
     services,
     faults,
+    drain: runtime.drain,
     call: caller(url),
     /** Stops the server's clock at a time, or with null lets it run again. */
     setTime: (time) => void (fixedTime = time),
