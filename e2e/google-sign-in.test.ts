@@ -33,6 +33,14 @@ test("the website asks Google with the server's client id, and signs in with the
   });
 });
 
+test('the Google button, lost with the signal, comes with Retry', async () => {
+  const page = await site.open('/profile');
+  await page.route(/google-button.*\.js/, (route) => route.abort(), { times: 1 });
+  await page.getByRole('button', { name: 'Sign in' }).tap();
+  await page.getByRole('button', { name: 'Retry' }).tap();
+  await page.getByRole('button', { name: 'Continue with Google', disabled: false }).waitFor();
+});
+
 test('cancelling at Google changes nothing and shows no error', async () => {
   const { page } = await signInThrough(() => ({ error: 'access_denied' }));
   await page.getByRole('button', { name: 'Continue with Google', disabled: false }).waitFor();

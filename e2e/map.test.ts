@@ -2,7 +2,7 @@ import { listenOnLoopback } from '@haabaan/sample-market';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { startTestServer } from '../apps/server/test/support/server';
-import { axeViolations, screenshot, setUpWebsite } from './support';
+import { axeViolations, cards, screenshot, setUpWebsite } from './support';
 
 const pin = (page, name) => page.getByTestId('results-map').getByRole('button', { name });
 
@@ -22,7 +22,8 @@ describe('over the outline', () => {
     await page.getByRole('heading', { name: '42 homes' }).waitFor();
     expect(await page.locator('script[src*="leaflet"]').count()).toBe(0);
     await page.getByRole('button', { name: 'Map' }).click();
-    await pin(page, '41 homes from 20,000 THB').click();
+    await pin(page, '41 homes from 20,000 THB').press('Enter');
+    await expect.poll(() => page.evaluate(() => document.activeElement.ariaLabel)).toBe('Map of results');
     await pin(page, '95,000 THB').click();
     await page.getByTestId('mini-card').waitFor();
     await screenshot(page, 'map-mini-card');
@@ -56,6 +57,22 @@ describe('over the outline', () => {
     await page.getByRole('radio', { name: 'ซื้อ' }).click();
     await page.getByTestId('results-map').getByText('ไม่มีประกาศที่ตรงกับตัวกรอง').waitFor();
     expect(await page.locator('.leaflet-marker-pane button').count()).toBe(0);
+  });
+
+  test('a map opened with no signal finds its matches when the signal returns, and the list keeps its place', async () => {
+    const page = await site.open('/?deal=rent&cities=Phuket');
+    const list = page.getByTestId('browse-list');
+    await cards(page).first().waitFor();
+    await list.evaluate((element) => (element.scrollTop = 1500));
+    await page.context().setOffline(true);
+    await page.getByRole('button', { name: 'Map' }).tap();
+    await page.getByText('This will load when you’re back online.').waitFor();
+    await page.context().setOffline(false);
+    await pin(page, '95,000 THB').waitFor();
+
+    await page.getByRole('button', { name: 'List', exact: true }).tap();
+    await cards(page).first().waitFor();
+    expect(await list.evaluate((element) => element.scrollTop)).toBe(1500);
   });
 
   test('a failing server gets the Retry row', async () => {

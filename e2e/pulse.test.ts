@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { buildPulse } from '../apps/server/src/features/pulse';
+import { bangkok, homeIn, readPortals } from '../apps/server/test/pulse/simulator';
 import { seedWinter } from '../apps/server/test/pulse/winter';
 import { axeViolations, cards, screenshot, setUpWebsite } from './support';
 import { callerFor, chooseSampleAccount, openSignedIn } from './support/sign-in';
@@ -115,5 +117,30 @@ describe('with thirteen weeks', () => {
     await page.reload();
     await cardOf(page, 'Rawai').getByTestId('price-line').first().waitFor();
     await expect.poll(() => role(page, 'button', 'Download CSV').isDisabled()).toBe(true);
+  });
+});
+
+describe('with plots of many sizes', () => {
+  const plots = setUpWebsite();
+
+  test('land is placed among other land by its price per square metre', async () => {
+    const sizes = [
+      [400, 8000],
+      [800, 9000],
+      [1600, 10_000],
+      [200, 11_000],
+      [300, 12_000],
+    ];
+    const homes = sizes.map(([area, perM2]) =>
+      homeIn('Rawai', { deal: 'sale', type: 'land', bedrooms: 0, area_m2: area, price: area * perM2 }),
+    );
+    await readPortals(plots.server, homes, bangkok('2024-02-28T03:00'));
+    await buildPulse(plots.server.services, { asOf: '2024-03-04T04:00:00+07:00' }, () => {});
+
+    // Twice the median's price, but cheaper by the square metre.
+    const { body } = await plots.server.call('GET', '/listings?priceMin=7200000&priceMax=7200000');
+    const page = await plots.open(`/listing/${body.items[0].id}`);
+    await text(page, '10% below the median for land, per m², in Rawai (5 listings)');
+    await text(page, 'Median asking price 10,000 THB/m²');
   });
 });

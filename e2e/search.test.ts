@@ -215,6 +215,8 @@ test('a swipe turns the photos of a card without opening it', async () => {
   const page = await site.open();
   await swipe(cards(page).first().getByRole('group'), { x: -220 });
   await page.getByText('2/3').waitFor();
+  const turned = (photos) => Math.round(photos.scrollLeft - photos.clientWidth);
+  await expect.poll(() => cards(page).first().getByRole('group').evaluate(turned)).toBe(0);
   expect(new URL(page.url()).pathname).toBe('/');
 });
 

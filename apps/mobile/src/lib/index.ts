@@ -1,5 +1,6 @@
 export * from './clamp';
 export * from './motion';
 export * from './online';
+export * from './script';
 export * from './settled';
 export * from './window';

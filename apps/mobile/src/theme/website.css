@@ -31,7 +31,7 @@ textarea:focus-visible,
 
 /* What the keyboard reaches stays clear of floating bars. */
 [data-screen] * {
-  scroll-padding: 8px 16px;
+  scroll-padding-block: 8px;
 }
 
 @media (max-width: 899px) {
@@ -64,6 +64,16 @@ textarea:focus-visible,
 @media (hover: hover) {
   [data-tap='on']:hover {
     filter: brightness(1.2);
+  }
+}
+
+[data-dialog] {
+  animation: fade-in 150ms ease-out;
+}
+
+@keyframes fade-in {
+  from {
+    opacity: 0;
   }
 }
 

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
+import { mark } from './mark';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -10,11 +11,17 @@ interface Props extends PropsWithChildren {
   docked?: boolean;
 }
 
+// The website's modal holds the focus only once its own fade has ended, so there the style sheet fades it.
+const FADE = Platform.OS === 'web' ? 'none' : 'fade';
+
 /** A centred panel over a veil. Escape, Android's back button and a press on the veil close it. */
 export function Dialog({ title, width, onClose, docked, children }: Props): ReactElement {
   return (
-    <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
-      <View className={clsx('flex-1 items-center', docked ? 'justify-end pt-16' : 'justify-center p-6')}>
+    <Modal transparent statusBarTranslucent animationType={FADE} aria-label={title} onRequestClose={onClose}>
+      <View
+        {...mark('dialog')}
+        className={clsx('flex-1 items-center', docked ? 'justify-end pt-16' : 'justify-center p-6')}
+      >
         <View
           className="absolute inset-0 bg-black/60"
           onStartShouldSetResponder={() => true}

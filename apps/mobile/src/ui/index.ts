@@ -6,6 +6,7 @@ export * from './gestures';
 export * from './focus';
 export * from './icon';
 export * from './mark';
+export * from './on-demand';
 export * from './pass-through';
 export * from './photo';
 export * from './rows';

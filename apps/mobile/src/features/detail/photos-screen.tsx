@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { listingPath } from '@/features/listings';
 import { useFormats, useT } from '@/i18n';
-import { goBack, Loading, RetryRow, Screen, useGestureParts } from '@/ui';
+import { goBack, PhotoViewer, Screen } from '@/ui';
 import { useListing } from './use-listing';
 import { WithoutListing } from './without-listing';
 
@@ -11,20 +11,15 @@ export function PhotosScreen({ id, at }: { id: string; at?: string }): ReactElem
   const t = useT();
   const formats = useFormats();
   const { listing, query } = useListing(id);
-  const parts = useGestureParts();
   if (!listing) return <WithoutListing query={query} />;
   if (listing.photos.length === 0) return <Redirect href={listingPath(id)} />;
   return (
     <Screen bare width="full" title={t('listings.photos', { title: formats.title(listing) })}>
-      {parts && (
-        <parts.PhotoViewer
-          photos={listing.photos}
-          first={Math.trunc(Number(at)) || 0}
-          onClose={() => goBack(listingPath(id))}
-        />
-      )}
-      {parts === undefined && <Loading />}
-      {parts === null && <RetryRow onRetry={() => window.location.reload()} className="m-4" />}
+      <PhotoViewer
+        photos={listing.photos}
+        first={Math.trunc(Number(at)) || 0}
+        onClose={() => goBack(listingPath(id))}
+      />
     </Screen>
   );
 }

@@ -67,6 +67,11 @@ export function Provenance({ listing }: { listing: ListingCard }): ReactElement 
             </Fragment>
           ))}
       </Ruled>
+      {!listing.sourceUrl && (
+        <Text variant="note" tone="muted">
+          {t('detail.noLink', { portal: sourcePortal })}
+        </Text>
+      )}
       {listing.status === 'active' && <ReportButton id={listing.id} />}
     </Part>
   );

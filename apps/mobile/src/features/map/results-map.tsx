@@ -22,6 +22,7 @@ export function ResultsMap({ filters }: { filters: ListingFilters }): ReactEleme
   // On a phone the List button floats above the tabs.
   const covered = useTabsClearance() + (useDesktop() ? 0 : metrics.target + 8);
   const [size, setSize] = useState<{ width: number; height: number }>();
+  const [drawn, setDrawn] = useState(false);
   const extent = useMapExtent(filters);
   const { camera, viewport, onViewport, showAll, zoomInto } = useMapView(filters, extent, size && { ...size, covered });
   const asked = viewport && snapped(viewport);
@@ -60,7 +61,7 @@ export function ResultsMap({ filters }: { filters: ListingFilters }): ReactEleme
     foot = (
       <HomesAtPin key={chosen.listingId} filters={filters} cluster={chosen} onClose={() => setChoice(undefined)} />
     );
-  } else if (!online && !settled) {
+  } else if (!online && !settled && drawn) {
     foot = <Notice icon="cloud-offline-outline" message={t('common.needsConnection')} className="w-full max-w-md" />;
   } else if (found.isError || extent.isError) {
     foot = <RetryRow onRetry={() => Promise.all([extent.refetch(), found.refetch()])} className="w-full max-w-md" />;
@@ -86,7 +87,10 @@ export function ResultsMap({ filters }: { filters: ListingFilters }): ReactEleme
           camera={camera}
           pins={pins}
           label={t('map.results')}
-          onViewport={onViewport}
+          onViewport={(seen) => {
+            setDrawn(true);
+            onViewport(seen);
+          }}
           onPress={() => setChoice(undefined)}
         />
       ) : (

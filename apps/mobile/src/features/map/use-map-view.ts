@@ -18,15 +18,16 @@ interface MapView {
 
 /** Where the results map looks. It moves by itself only when other places are chosen, and not for a change of price. */
 export function useMapView(filters: ListingFilters, extent: UseQueryResult<ClusteredMap>, size?: MapSize): MapView {
-  const [view, setView] = useState<{ camera: Camera; viewport: Viewport; places: string }>();
+  const [view, setView] = useState<{ camera: Camera; viewport: Viewport; places: string; guessed: boolean }>();
   const places = JSON.stringify([filters.cities, filters.areas]);
   const look = (bounds: Bounds, zooms: [number, number]): void => {
     if (!size) return;
     const camera = cameraOn(bounds, size, zooms);
-    setView({ camera, viewport: viewportOf(camera, size), places });
+    setView({ camera, viewport: viewportOf(camera, size), places, guessed: !extent.data });
   };
   const showAll = (): void => look(extent.data?.bounds ?? THAILAND_BOUNDS, [MIN_ZOOM, CLOSEST_OVERVIEW]);
-  if (view?.places !== places && !extent.isLoading) showAll();
+  // A view chosen with no signal is of the whole country, until the matches' bounds come.
+  if ((view?.places !== places && !extent.isLoading) || (view?.guessed && extent.data)) showAll();
 
   return {
     ...view,

@@ -1,6 +1,7 @@
 import { filtersSchema, NO_FILTERS, type ListingFilters } from '@haabaan/core/filters';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useListedPlaces } from '@/api/listings';
 import { FILTER_SECTIONS, FilterFields, type FieldsProps, type FilterSection } from '@/features/filters';
 import { useT } from '@/i18n';
 import { Button, Sheet } from '@/ui';
@@ -20,6 +21,8 @@ export function useFilterPanel({ filters, onChange }: FieldsProps): [ReactElemen
   const [open, setOpen] = useState(false);
   const [sections, setSections] = useState<readonly FilterSection[]>(FILTER_SECTIONS);
   const [draft, setDraft] = useState(NO_FILTERS);
+  // Asked for ahead, so that the areas do not push the other fields down in an open panel.
+  useListedPlaces();
   const valid = filtersSchema.safeParse(draft).success;
   const count = useMatchCount(draft, open);
 

@@ -45,17 +45,18 @@ export function FindHomes(): ReactElement {
   const site = useSite();
   const map = useRef<View>(null);
   const mapShown = mapChoice ?? desktop;
+  const covered = mapShown && !desktop;
   const narrowed = describeFilters({ ...filters, deal: null }, language).length > 0;
 
   const mapToggle = {
-    icon: mapShown && !desktop ? 'list' : 'map-outline',
+    icon: covered ? 'list' : 'map-outline',
     label: t(mapShown ? (desktop ? 'search.hideMap' : 'search.list') : 'search.map'),
     onPress: () => setMapChoice(!mapShown),
   } as const;
 
   const header = (
     <View className="pt-1">
-      <InterpretationHeader {...fields} brief={mapShown && !desktop} />
+      <InterpretationHeader {...fields} brief={covered} />
       <View className="-mr-3 flex-row flex-wrap items-center">
         <Text variant={desktop ? 'heading' : 'callout'} weight="semibold" level={1} aria-live="polite" className="grow">
           {total === undefined ? t('tabs.search') : t('search.count', { count: total })}
@@ -82,7 +83,13 @@ export function FindHomes(): ReactElement {
     site.isLoading && query.isPending ? (
       <Loading />
     ) : (
-      <BrowseList subject={JSON.stringify(search)} listings={listings} query={query} header={header} empty={empty} />
+      <BrowseList
+        subject={JSON.stringify(search)}
+        listings={listings}
+        query={query}
+        header={covered ? undefined : header}
+        empty={empty}
+      />
     );
 
   return (
@@ -106,9 +113,12 @@ export function FindHomes(): ReactElement {
       </View>
       <View className="flex-1 flex-row">
         {desktop && mapShown && <SkipLink label={t('search.skipToMap')} onPress={() => focusInside(map)} />}
-        {(desktop || !mapShown) && list}
+        {/* Under a phone's map the list keeps its place. */}
+        <View aria-hidden={covered} className={clsx('flex-1', covered && 'web:invisible')}>
+          {list}
+        </View>
         {mapShown && (
-          <View ref={map} className={desktop ? 'w-[36%] border-l border-line' : 'flex-1'}>
+          <View ref={map} className={desktop ? 'w-[36%] border-l border-line' : 'absolute inset-0 bg-page'}>
             {!desktop && <View className="px-4 pb-1">{header}</View>}
             <ResultsMap filters={filters} />
           </View>

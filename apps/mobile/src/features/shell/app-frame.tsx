@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { DarkTheme, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { ServerData } from '@/api/query-provider';
 import { useLanguage } from '@/i18n';
@@ -24,7 +24,11 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const desktop = useDesktop();
   useKeys();
   const [loaded, failure] = useFonts(FONTS);
-  const ready = loaded || !!failure;
+  // The router puts a navigator into the browser's history only if it mounts after the router itself. Otherwise Back
+  // to the first page would build it anew, losing its scroll position.
+  const [routerUp, setRouterUp] = useState(Platform.OS !== 'web');
+  useEffect(() => setRouterUp(true), []);
+  const ready = (loaded || !!failure) && routerUp;
 
   useEffect(() => {
     if (!ready) return;

@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** The only file that knows expo-auth-session's Google provider. */
-export default function GoogleButton({ clientId, busy, disabled, onPress }: Props): ReactElement {
+export function GoogleButton({ clientId, busy, disabled, onPress }: Props): ReactElement {
   const t = useT();
   const [request, , prompt] = useIdTokenAuthRequest({
     clientId,

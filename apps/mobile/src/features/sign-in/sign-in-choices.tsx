@@ -1,13 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { fetchSampleIdToken, useSignInOptions } from '@/api/account';
 import { signInWith, useGate } from '@/auth';
-import { useT } from '@/i18n';
+import { translate, useT } from '@/i18n';
 import { useOnline } from '@/lib';
-import { Button, FieldError, Notice, RetryRow, Text } from '@/ui';
+import { Button, FieldError, Notice, onDemand, RetryRow, Text } from '@/ui';
 
-const GoogleButton = lazy(() => import('./google-button'));
+const GoogleButton = onDemand(
+  async () => (await import('./google-button')).GoogleButton,
+  (_, failure) => <>{failure || <Button disabled icon="logo-google" label={translate('signIn.google')} />}</>,
+);
 
 interface Attempt {
   way: string;
@@ -48,13 +51,11 @@ export function SignInChoices(): ReactElement {
     <View className="gap-3">
       {offline}
       {!!clientId && (
-        <Suspense fallback={<Button disabled icon="logo-google" label={t('signIn.google')} />}>
-          <GoogleButton
-            clientId={clientId}
-            {...stateOf('google')}
-            onPress={(getIdToken) => attempt.mutate({ way: 'google', getIdToken })}
-          />
-        </Suspense>
+        <GoogleButton
+          clientId={clientId}
+          {...stateOf('google')}
+          onPress={(getIdToken) => attempt.mutate({ way: 'google', getIdToken })}
+        />
       )}
       {sampleAccounts.length > 0 && (
         <Text variant="label" tone="warning">

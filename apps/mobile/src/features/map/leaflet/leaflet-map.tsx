@@ -2,8 +2,9 @@ import 'leaflet/dist/leaflet.css';
 import { isWithin, MAX_ZOOM, MIN_ZOOM } from '@haabaan/core/map';
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSite } from '@/api/listings';
 import { useLanguage, useT } from '@/i18n';
-import { IconButton, mark, Text } from '@/ui';
+import { IconButton, Loading, mark, Text } from '@/ui';
 import { PinBadge } from '../pin-badge';
 import type { MapSurfaceProps } from '../surface';
 import { SEA } from './outline-layer';
@@ -11,7 +12,7 @@ import { Pinned } from './pinned';
 import { placeLabels } from './place-labels';
 import { useLeaflet } from './use-leaflet';
 
-export function LeafletMap({ tileUrl, ...props }: MapSurfaceProps & { tileUrl: string | null }): ReactElement {
+function DrawnMap({ tileUrl, ...props }: MapSurfaceProps & { tileUrl: string | null }): ReactElement {
   const t = useT();
   const language = useLanguage();
   const element = useRef<HTMLDivElement>(null);
@@ -83,4 +84,9 @@ export function LeafletMap({ tileUrl, ...props }: MapSurfaceProps & { tileUrl: s
       )}
     </View>
   );
+}
+
+export function LeafletMap(props: MapSurfaceProps): ReactElement {
+  const site = useSite();
+  return site.isLoading ? <Loading /> : <DrawnMap {...props} tileUrl={site.data?.mapTileUrl ?? null} />;
 }

@@ -28,10 +28,10 @@ export function Pinned({ map, lat, lng, action, selected, shift = 0, children }:
     // Leaflet's own click, unlike the button's, does not fire at the end of a drag.
     marker.on('click', () => press()).addTo(map);
     return () => {
+      marker.remove();
       // A cluster that parts takes its button with it, and the keyboard stays on the map.
       if (hadFocus.current && document.activeElement === document.body)
         map.getContainer().focus({ preventScroll: true });
-      marker.remove();
     };
   }, [map, holder, lat, lng, pressable]);
 

@@ -1,31 +1,14 @@
-import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { RetryRow } from '@/ui';
+import { onDemand } from '@/ui';
 import type { ChartProps } from './weekly-plot';
 
-/** A browser remembers a script that failed to load, so only a reload tries again. */
-function Unloaded({ height }: ChartProps): ReactElement {
-  return (
-    <View className="justify-center" style={{ height }}>
-      <RetryRow onRetry={() => window.location.reload()} />
-    </View>
-  );
-}
+const keepRoom = ({ height }: ChartProps, failure: ReactNode): ReactElement => (
+  <View className="justify-center" style={{ height }}>
+    {failure}
+  </View>
+);
 
-/** The charts and their library stay out of the first screen's script. Their room is kept while they load. */
-function onDemand(name: 'PriceChart' | 'ActivityChart'): ComponentType<ChartProps> {
-  const Chart = lazy(() =>
-    import('./drawn').then(
-      (charts) => ({ default: charts[name] }),
-      () => ({ default: Unloaded }),
-    ),
-  );
-  return (props) => (
-    <Suspense fallback={<View style={{ height: props.height }} />}>
-      <Chart {...props} />
-    </Suspense>
-  );
-}
-
-export const PriceChart = onDemand('PriceChart');
-export const ActivityChart = onDemand('ActivityChart');
+// The charts and their library stay out of the first screen's script.
+export const PriceChart = onDemand(async () => (await import('./drawn')).PriceChart, keepRoom);
+export const ActivityChart = onDemand(async () => (await import('./drawn')).ActivityChart, keepRoom);

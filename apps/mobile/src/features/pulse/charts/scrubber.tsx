@@ -33,7 +33,7 @@ export function Scrubber({ label, valueText, index, count, indexAt, onChange }: 
   };
   const website = {
     tabIndex: 0,
-    style: [StyleSheet.absoluteFill, { touchAction: 'pan-y' }],
+    style: [StyleSheet.absoluteFill, { touchAction: 'pan-y', outlineOffset: 4, borderRadius: 4 }],
     onKeyDown,
     onPointerDown: point,
     onPointerMove: point,
