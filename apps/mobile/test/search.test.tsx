@@ -30,6 +30,7 @@ test('Acceptance check 1: a guest who chooses Rent, Phuket and 2 bedrooms sees o
   await waitFor(() => expect(screen.getAllByTestId('listing-card')).toHaveLength(4));
   for (const card of screen.getAllByTestId('listing-card')) {
     for (const text of [/For rent/, /Phuket/, /^[23] beds$/]) expect(within(card).getByText(text)).toBeOnTheScreen();
+    expect(card).toHaveStyle({ backgroundColor: '#171717', borderRadius: 20 });
   }
 });
 

@@ -3,7 +3,7 @@ import type { ViewStyle } from 'react-native';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming, type AnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-export const MOST_ZOOM = 5;
+const MOST_ZOOM = 5;
 
 export interface Size {
   width: number;
