@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { useDesktop } from '@/lib';
 import { colors, isLargeText, type ColorRole } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Tap, type TapProps } from './tap';
@@ -19,7 +20,7 @@ interface Props extends TapProps {
   icon?: IconName;
   small?: boolean;
   busy?: boolean;
-  /** What gives way when text is large and the button shares a row. */
+  /** What gives way when text is large and the button shares a phone's row. */
   cramped?: 'icon' | 'label';
 }
 
@@ -35,7 +36,7 @@ export function Button({
   ...rest
 }: Props): ReactElement {
   const [fill, tone] = KINDS[kind];
-  const dropped = isLargeText() && icon ? cramped : undefined;
+  const dropped = !useDesktop() && isLargeText() && icon ? cramped : undefined;
   return (
     <Tap
       aria-label={dropped === 'label' ? label : undefined}

@@ -5,12 +5,13 @@ import { clsx } from 'clsx';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useMemberId } from '@/auth';
 import { listingPath } from '@/features/listings';
 import { FEWEST_COMPARED, MOST_COMPARED, useSaved } from '@/features/saved';
 import { useFormats, useLanguage, useT } from '@/i18n';
 import { useDesktop } from '@/lib';
 import { isLargeText } from '@/theme';
-import { Blank, Photo, Screen, Tap, Text } from '@/ui';
+import { Blank, Loading, Photo, Screen, Tap, Text } from '@/ui';
 
 const UNKNOWN = '–';
 const LARGE_TEXT_COLUMN = 190;
@@ -126,7 +127,8 @@ function Table({ listings }: { listings: ListingCard[] }): ReactElement {
 export function CompareScreen(): ReactElement {
   const t = useT();
   const { ids = '' } = useLocalSearchParams();
-  const items = useSaved((view) => view.items);
+  const { items, loaded, failing } = useSaved();
+  const onItsWay = !!useMemberId() && !loaded && !failing;
   const listings = [...new Set(String(ids).split(','))]
     .flatMap((id) => items.get(id)?.listing ?? [])
     .slice(0, MOST_COMPARED);
@@ -140,6 +142,8 @@ export function CompareScreen(): ReactElement {
         >
           <Table listings={listings} />
         </ScrollView>
+      ) : onItsWay ? (
+        <Loading />
       ) : (
         <Blank
           icon="git-compare-outline"

@@ -32,12 +32,12 @@ interface Props {
   subject?: unknown;
 }
 
-const NARROWEST_CELL = 296;
+const NARROWEST_CELL = 278;
 // Half the gap between cards: each cell and the list itself are padded by it, since FlashList ignores `gap`.
 const HALF_GAP = 8;
 
 const columnsIn = (width: number): number =>
-  Math.max(1, Math.floor((width - 2 * HALF_GAP) / (NARROWEST_CELL * Math.min(textScale(), 1.5))));
+  Math.max(1, Math.floor((width - 2 * HALF_GAP) / (NARROWEST_CELL * Math.min(textScale(), 1.35))));
 
 function Placeholders({ columns }: { columns: number }): ReactElement {
   const t = useT();

@@ -13,7 +13,7 @@ export function Price({ listing, variant }: { listing: ListingCard; variant: Typ
     <Text variant={variant} tone={listing.status === 'active' ? 'ink' : 'muted'}>
       {formats.baht(listing.priceThb)}
       {listing.rentPeriod && (
-        <Text variant="label" tone="muted">
+        <Text variant="label" tone="muted" className="web:inline-block">
           {t(`home.per_${listing.rentPeriod}`)}
         </Text>
       )}
@@ -36,9 +36,9 @@ export function useFacts(listing: ListingCard): { icon: IconName; text: string }
 
 export function Facts({ listing }: { listing: ListingCard }): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-x-3.5">
+    <View className="flex-row flex-wrap gap-x-3">
       {useFacts(listing).map(({ icon, text }) => (
-        <View key={icon} className="flex-row items-center gap-1.5">
+        <View key={icon} className="flex-row items-center gap-1">
           <Icon name={icon} size={15} tone="muted" />
           <Text variant="label" tone={listing.status === 'active' ? 'ink' : 'muted'}>
             {text}

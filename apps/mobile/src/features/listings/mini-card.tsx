@@ -23,7 +23,7 @@ export function MiniCard({ listing, trailing }: { listing: ListingCard; trailing
         href={listingPath(listing.id)}
         className="min-h-24 flex-1 flex-row rounded-card web:hover:bg-recess/50"
       >
-        <Photo path={listing.photos[0]} className={clsx('w-24', !active && 'opacity-40')} />
+        <Photo path={listing.photos[0]} className={clsx('w-24 web:max-[359px]:w-16', !active && 'opacity-40')} />
         <View className="flex-1 justify-center gap-0.5 px-3 py-2">
           <Price listing={listing} variant="heading" />
           <Text variant="note" numberOfLines={2}>

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useT } from '@/i18n';
 import { useDesktop } from '@/lib';
+import { textScale } from '@/theme';
 import { Icon, IconButton, Notice, Row, Sheet, Tap, Text } from '@/ui';
 import { usePhrases } from './phrases';
 
@@ -30,7 +31,7 @@ export function WeekPicker({ weeks, week, onChange }: Props): ReactElement {
   const earlier = weeks.find((each) => each.week < week);
   const later = weeks.filter((each) => each.week > week).at(-1);
   return (
-    <View className="flex-row items-center rounded-full bg-card" style={desktop && { width: 340 }}>
+    <View className="flex-row items-center rounded-full bg-card" style={desktop && { width: 160 + 180 * textScale() }}>
       {step('back', t('pulse.earlierWeek'), earlier)}
       <Tap
         aria-label={t('pulse.chooseWeek', { range: weekRange(week) })}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { DealToggle, describeFilters, FILTER_SECTIONS, type FieldsProps, type FilterSection } from '@/features/filters';
 import { useLanguage, useT } from '@/i18n';
+import { useDesktop } from '@/lib';
 import { Chip, IconButton, Text } from '@/ui';
 
 interface Props extends FieldsProps {
@@ -33,14 +34,9 @@ export function FilterButton({ filters, onOpen }: Omit<Props, 'onChange'>): Reac
 export function FilterRail({ filters, onChange, onOpen }: Props): ReactElement {
   const t = useT();
   const phrases = describeFilters(filters, useLanguage());
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="grow-0"
-      contentContainerClassName="items-center gap-2 px-4"
-    >
+  const desktop = useDesktop();
+  const pills = (
+    <>
       <DealToggle filters={filters} onChange={onChange} />
       {FILTER_SECTIONS.map((section) => {
         const name = t(`filters.${section}`);
@@ -57,6 +53,19 @@ export function FilterRail({ filters, onChange, onOpen }: Props): ReactElement {
           />
         );
       })}
+    </>
+  );
+  // A mouse cannot swipe the rail, so on a desktop it wraps.
+  if (desktop) return <View className="flex-row flex-wrap items-center gap-x-2 px-4">{pills}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="grow-0"
+      contentContainerClassName="items-center gap-2 px-4"
+    >
+      {pills}
     </ScrollView>
   );
 }

@@ -30,7 +30,9 @@ function Item({ label, icon, current, className, ...tap }: ItemProps): ReactElem
         className,
       )}
     >
-      <Icon name={icon} size={18} tone={tone} />
+      <View className="max-lg:hidden">
+        <Icon name={icon} size={18} tone={tone} />
+      </View>
       <Text variant="label" weight="semibold" tone={tone}>
         {label}
       </Text>

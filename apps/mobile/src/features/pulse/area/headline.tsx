@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormats, useT } from '@/i18n';
 import { useDesktop } from '@/lib';
+import { isLargeText } from '@/theme';
 import { Text } from '@/ui';
 import { PriceChart } from '../charts';
 import { Change, MixNote, Panel } from '../parts';
@@ -34,6 +35,7 @@ export function Headline({ area, deal }: { area: AreaPulse; deal: Deal }): React
   const formats = useFormats();
   const phrases = usePhrases();
   const desktop = useDesktop();
+  const sideBySide = desktop && !isLargeText();
   const figures = area[deal];
   const { medianPriceThb: median, listingCount, likeForLikeCount } = figures;
   const earliest = area.history.slice(0, -2).find((week) => week[deal].medianPriceThb !== null);
@@ -41,7 +43,7 @@ export function Headline({ area, deal }: { area: AreaPulse; deal: Deal }): React
   const counted = listingCount !== null && t('pulse.listings', { count: listingCount });
   return (
     <Panel>
-      <View className={desktop ? 'flex-row items-center justify-between gap-6' : 'gap-2'}>
+      <View className={sideBySide ? 'flex-row items-center justify-between gap-6' : 'gap-2'}>
         <View className="shrink gap-0.5">
           <Text variant="label" tone="muted" level={2}>
             {[t(`pulse.median_${deal}`), counted].filter(Boolean).join(' · ')}
@@ -63,7 +65,7 @@ export function Headline({ area, deal }: { area: AreaPulse; deal: Deal }): React
           )}
         </View>
         {median !== null && (
-          <View style={desktop && { width: 290 }}>
+          <View style={sideBySide && { width: 290 }}>
             <Movement label={t('pulse.sinceLastWeek')} percent={figures.changePct} />
             <Movement
               label={`${t('pulse.sameHomes')} (${withSeparators(likeForLikeCount ?? 0)})`}
