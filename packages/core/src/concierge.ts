@@ -63,10 +63,3 @@ export interface ChatFailure extends Partial<ChatAddress> {
   code: 'quota' | 'unreachable' | 'invalid' | 'not_found' | 'rate_limited';
   quota?: Quota;
 }
-
-/** What the server emits. */
-export interface ChatEvents {
-  'chat:typing': ChatAddress;
-  'chat:reply': ChatReply;
-  'chat:error': ChatFailure;
-}

@@ -9,4 +9,3 @@ export const siteSchema = z.object({
 export type Site = z.infer<typeof siteSchema>;
 
 export const problemSchema = z.looseObject({ code: z.string(), message: z.string() });
-export type Problem = z.infer<typeof problemSchema>;
