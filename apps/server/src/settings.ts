@@ -23,7 +23,7 @@ function isNetwork(text: string): boolean {
   return isIP(address) !== 0 && Number(bits ?? 0) <= (isIP(address) === 4 ? 32 : 128);
 }
 
-/** Where a reverse proxy stands, unless the operator says otherwise. Nobody on the internet has these addresses. */
+/** Where production's reverse proxy stands, unless the operator says otherwise. Nobody on the internet has these addresses. */
 const PRIVATE_NETWORKS = ['127.0.0.0/8', '10.0.0.0/8', '172.16.0.0/12', '192.168.0.0/16', '::1', 'fc00::/7'];
 const proxy = z
   .string()
@@ -53,7 +53,7 @@ const environmentSchema = z.object({
     )
     .optional(),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1e9).default(3000),
-  TRUSTED_PROXIES: commaList(z.array(proxy)).default(PRIVATE_NETWORKS),
+  TRUSTED_PROXIES: commaList(z.array(proxy)).default([]),
   LINK_CHECKS_PER_DAY: wholeNumber(1e9).default(20_000),
   APPLE_APP_IDS: list,
   ANDROID_APP_ID: z.string().default('app.haabaan'),
@@ -114,13 +114,16 @@ export function readSettings(environment: Record<string, string | undefined>, { 
   const publicUrl = new URL(env.PUBLIC_URL ?? `http://${reachableHost(host)}:${env.PORT}`);
   const sourcesFile = env.SOURCES_FILE ?? (existsSync('sources.json') ? 'sources.json' : null);
   const sampleMarket = sourcesFile === null;
+  const production = env.NODE_ENV === 'production' || (!lan && !(isLoopback(host) && isLoopback(publicUrl.hostname)));
+  // Production has https, and so a proxy. Elsewhere clients connect directly and could claim any address.
+  const proxies = production && env.TRUSTED_PROXIES.length === 0 ? PRIVATE_NETWORKS : env.TRUSTED_PROXIES;
 
   return {
     port: env.PORT,
     host,
     publicUrl: publicUrl.origin,
     lan,
-    production: env.NODE_ENV === 'production' || (!lan && !(isLoopback(host) && isLoopback(publicUrl.hostname))),
+    production,
     dataDir: resolve(sampleMarket ? join(env.DATA_DIR, 'sample') : env.DATA_DIR),
     // Fictional homes never enter the operator's database.
     databaseUrl: sampleMarket ? null : (env.DATABASE_URL ?? null),
@@ -133,7 +136,7 @@ export function readSettings(environment: Record<string, string | undefined>, { 
     modelName: env.MODEL_NAME ?? null,
     mapTileUrl: env.MAP_TILE_URL ?? null,
     rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,
-    trustedProxies: env.TRUSTED_PROXIES.filter((text) => text !== 'none'),
+    trustedProxies: proxies.filter((text) => text !== 'none'),
     linkChecksPerDay: env.LINK_CHECKS_PER_DAY,
     appleAppIds: env.APPLE_APP_IDS,
     androidAppId: env.ANDROID_APP_ID,

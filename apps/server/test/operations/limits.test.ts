@@ -22,7 +22,12 @@ describe.skipIf(POSTGRES_URL)(`a server with a heap of ${HEAP_MB} MB`, () => {
   let dir, server, token;
   beforeAll(async () => {
     dir = await mkdtemp(join(tmpdir(), 'haabaan-test-'));
-    const env = { DATA_DIR: dir, SOURCES_FILE: join(dir, 'sources.json'), RATE_LIMIT_PER_MINUTE: `${RATE}` };
+    const env = {
+      DATA_DIR: dir,
+      SOURCES_FILE: join(dir, 'sources.json'),
+      RATE_LIMIT_PER_MINUTE: `${RATE}`,
+      TRUSTED_PROXIES: '127.0.0.1, 10.0.0.0/8',
+    };
     await writeFile(env.SOURCES_FILE, '[]');
     server = await startServeCommand(env, ['--no-jobs'], { nodeOptions: [`--max-old-space-size=${HEAP_MB}`] });
     server.call = caller(server.url);
@@ -139,9 +144,17 @@ describe.skipIf(POSTGRES_URL)(`a server with a heap of ${HEAP_MB} MB`, () => {
     expect(await refusedOf(() => from('203.0.113.11', `/listing/${crypto.randomUUID()}`))).toHaveLength(2);
   });
 
-  test('believes no forwarded address from outside TRUSTED_PROXIES', async () => {
-    const strict = await startTestServer({ RATE_LIMIT_PER_MINUTE: `${RATE}`, TRUSTED_PROXIES: '192.0.2.0/24' });
-    onTestFinished(() => strict.close());
-    expect(await refusedOf((index) => from(`203.0.113.${index}`, '/api/site', strict.url))).toHaveLength(2);
+  test.each([
+    ['not outside production', {}, 2],
+    ['in production, from a private network', { NODE_ENV: 'production' }, 0],
+    ['not from outside TRUSTED_PROXIES', { NODE_ENV: 'production', TRUSTED_PROXIES: '192.0.2.0/24' }, 2],
+  ])('believes a forwarded address: %s', async (_, environment, refused) => {
+    const other = await startTestServer({
+      RATE_LIMIT_PER_MINUTE: `${RATE}`,
+      SIGNING_KEY: 'k'.repeat(32),
+      ...environment,
+    });
+    onTestFinished(() => other.close());
+    expect(await refusedOf((index) => from(`203.0.113.${index}`, '/api/site', other.url))).toHaveLength(refused);
   });
 });
