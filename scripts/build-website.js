@@ -12,15 +12,17 @@ const OUTPUT = join(APP, 'dist');
 const NOT_INPUTS = ['dist', 'node_modules', 'test', 'android', 'ios', '.expo'];
 const SCRIPTS = ['scripts/build-website.js', 'scripts/website-fonts.js'];
 
-/** Adds the fonts, and moves the style sheets behind the opening picture, which they would otherwise hold up. */
+/** Adds the fonts, and lets the opening picture paint at once: it goes into the page, and the style sheets behind it. */
 async function finishPage() {
   const file = join(OUTPUT, 'index.html');
   const page = readFileSync(file, 'utf8');
   const sheets = /<link rel="stylesheet"[^>]*>/g;
   const fonts = await writeFonts(OUTPUT, join(APP, 'src'));
+  const picture = readFileSync(join(OUTPUT, 'icon.svg'), 'base64');
   writeFileSync(
     file,
     page
+      .replace('src="/icon.svg"', `src="data:image/svg+xml;base64,${picture}"`)
       .replace(sheets, '')
       .replace('</head>', `${fonts}</head>`)
       .replace('<script', `${page.match(sheets).join('')}<script`),
