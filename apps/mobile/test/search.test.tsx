@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { DeviceEventEmitter, Platform, RefreshControl } from 'react-native';
 import { setConnected, setUpApp } from './support';
 
 const app = setUpApp();
@@ -53,4 +53,12 @@ test('pulling down brings in new listings, in Thai too', async () => {
   await app.server.seed([{ deal: 'sale' }]);
   fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
   expect(await screen.findByRole('heading', { name: '5 รายการ' })).toBeOnTheScreen();
+});
+
+(Platform.OS === 'android' ? test : test.skip)('the back button goes from the map to the list', async () => {
+  app.launch();
+  await press('button', 'Map');
+  await screen.findByRole('button', { name: 'List' });
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  expect(await screen.findByRole('button', { name: 'Map' })).toBeOnTheScreen();
 });

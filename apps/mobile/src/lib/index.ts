@@ -1,3 +1,4 @@
+export * from './back-button';
 export * from './clamp';
 export * from './motion';
 export * from './online';

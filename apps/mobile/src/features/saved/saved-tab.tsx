@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { openGate, useMemberId } from '@/auth';
 import { BrowseList } from '@/features/listings';
 import { useT } from '@/i18n';
+import { useBackButton } from '@/lib';
 import { Blank, Button, Screen, Segmented, showToast } from '@/ui';
 import { SelectionTray, FEWEST_COMPARED, MOST_COMPARED } from './selection-tray';
 import { ChoiceCard, SavedCard } from './saved-card';
@@ -31,6 +32,7 @@ function MemberSaved(): ReactElement {
   );
   // Another device may remove a listing that is ticked here.
   const chosen = picks?.filter((id) => items.has(id));
+  useBackButton(picks !== null, setPicks, null);
 
   function toggle(id: string, among: string[]): void {
     if (among.includes(id)) setPicks(among.filter((other) => other !== id));

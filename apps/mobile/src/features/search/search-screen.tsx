@@ -9,7 +9,7 @@ import { BrowseList } from '@/features/listings';
 import { ResultsMap } from '@/features/map';
 import { SaveAsWatch } from '@/features/watches';
 import { useLanguage, useT } from '@/i18n';
-import { useDesktop, useTabsClearance } from '@/lib';
+import { useBackButton, useDesktop, useTabsClearance } from '@/lib';
 import { Blank, Button, focusInside, Icon, Loading, Screen, SkipLink, Text, useTopInset } from '@/ui';
 import { useFilterPanel } from './filter-panel';
 import { FilterButton, FilterRail } from './filter-rail';
@@ -46,6 +46,7 @@ export function FindHomes(): ReactElement {
   const map = useRef<View>(null);
   const mapShown = mapChoice ?? desktop;
   const covered = mapShown && !desktop;
+  useBackButton(covered, setMapChoice, false);
   const narrowed = describeFilters({ ...filters, deal: null }, language).length > 0;
 
   const mapToggle = {
