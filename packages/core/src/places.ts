@@ -51,6 +51,8 @@ function byNameKey<Named extends Place>(places: readonly Named[]): Map<string, N
       index.set(key, [...(index.get(key) ?? []), place]);
     }
   }
+  // Filters nearly always give the English name, which is thus found without working out its key.
+  for (const { en } of places) index.set(en, index.get(nameKey(en))!);
   return index;
 }
 
@@ -59,12 +61,12 @@ const areaIndex = byNameKey(AREAS);
 const byEnglishName = new Map([...CITIES, ...AREAS].map((place) => [place.en, place]));
 
 export function findCity(text: string): Place | undefined {
-  return cityIndex.get(nameKey(text))?.[0];
+  return (cityIndex.get(text) ?? cityIndex.get(nameKey(text)))?.[0];
 }
 
 /** `city` is an English name. "Nai Yang Beach" and "หาดในยาง" are Nai Yang. */
 export function findArea(text: string, city?: string): Area | undefined {
-  const key = nameKey(text);
+  const key = areaIndex.has(text) ? text : nameKey(text);
   const namesakes = areaIndex.get(key) ?? areaIndex.get(key.replace(/^หาด|beach$/, ''));
   return namesakes?.find((area) => !city || area.city === city);
 }

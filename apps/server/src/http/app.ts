@@ -24,6 +24,8 @@ export async function buildApp(services: Services, features: Feature[]): Promise
   const app = Fastify({
     loggerInstance: services.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
+    // No line is logged for a request as such, so its id would tie nothing together.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30_000,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,

@@ -1,3 +1,5 @@
+import { IncomingMessage, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import type { onRequestHookHandler } from 'fastify';
 import helmet from 'helmet';
 import type { Settings } from '../settings';
@@ -20,7 +22,7 @@ function contentSecurityPolicy({ mapTileUrl }: Settings): Record<string, string[
   };
 }
 
-/** Helmet, set up once. Its Fastify plugin would read these options again on every request. */
+/** Helmet's headers, worked out once. Its Fastify plugin would do so for every request. */
 export function sendSecurityHeaders(settings: Settings): onRequestHookHandler {
   const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: contentSecurityPolicy(settings) },
@@ -28,6 +30,16 @@ export function sendSecurityHeaders(settings: Settings): onRequestHookHandler {
     // Google's sign-in window hands its answer back to the page that opened it.
     crossOriginOpenerPolicy: false,
     referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
+    // These speak only to browsers and plug-ins that are long gone.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
   });
-  return (request, reply, next) => setHeaders(request.raw, reply.raw, () => next());
+  const sample = new ServerResponse(new IncomingMessage(new Socket()));
+  setHeaders(sample.req, sample, () => {});
+  const headers = { ...sample.getHeaders() };
+  return (_, reply, next) => {
+    reply.headers(headers);
+    next();
+  };
 }

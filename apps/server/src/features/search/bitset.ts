@@ -29,23 +29,24 @@ export interface Words {
 export const wordsOf = (start: number, end: number): Words => ({ from: start >>> 5, to: (end + 31) >>> 5 });
 const allWords = (bits: Bitset): Words => ({ from: 0, to: bits.length });
 
-export function unite(bits: Bitset, other: Bitset, { from, to }: Words = allWords(bits)): void {
-  for (let word = from; word < to; word++) bits[word]! |= other[word]!;
+export function unite(bits: Bitset, other: Bitset, { from, to }: Words): void {
+  for (let word = from | 0, end = to | 0; word < end; word++) bits[word]! |= other[word]!;
 }
 
-export function intersect(bits: Bitset, other: Bitset, { from, to }: Words = allWords(bits)): void {
-  for (let word = from; word < to; word++) bits[word]! &= other[word]!;
+/** Takes three sets at a pass, since the loop itself costs more than reading another word. */
+export function intersect(bits: Bitset, others: Bitset[], { from, to }: Words = allWords(bits)): void {
+  for (let next = 0; next < others.length; next += 3) {
+    const a = others[next]!;
+    const b = others[next + 1] ?? a;
+    const c = others[next + 2] ?? a;
+    for (let word = from | 0, end = to | 0; word < end; word++) bits[word]! &= a[word]! & b[word]! & c[word]!;
+  }
 }
 
-export function subtract(bits: Bitset, other: Bitset, { from, to }: Words = allWords(bits)): void {
-  for (let word = from; word < to; word++) bits[word]! &= ~other[word]!;
-}
-
-export function countBits(bits: Bitset): number {
+export function countBits(bits: Bitset, { from, to }: Words = allWords(bits)): number {
   let count = 0;
-  for (let word = 0; word < bits.length; word++) {
+  for (let word = from | 0, end = to | 0; word < end; word++) {
     let sums = bits[word]!;
-    if (sums === 0) continue;
     sums -= (sums >>> 1) & 0x55555555;
     sums = (sums & 0x33333333) + ((sums >>> 2) & 0x33333333);
     count += Math.imul((sums + (sums >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;

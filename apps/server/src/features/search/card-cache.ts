@@ -23,7 +23,7 @@ export class CardCache {
   }
 
   /** A card's JSON and a comma. Its time is rewritten in place when a source has confirmed it since. */
-  json(entry: Entry, sources: ReadonlyMap<number, SourceState>): Buffer {
+  json(entry: Entry, sources: ReadonlyMap<number, SourceState>): Uint8Array {
     const slab = this.slabs.get(Math.floor(entry.cardAt / SLAB_BYTES)) ?? this.write(entry);
     const at = entry.cardAt % SLAB_BYTES;
     const end = at + slab.readUInt32LE(at + LENGTH_AT);
@@ -33,7 +33,8 @@ export class CardCache {
       slab.write(new Date(checkedAt).toISOString(), end - AFTER_TIME.length - BLANK_TIME.length);
       slab.writeDoubleLE(checkedAt, at + TIME_AT);
     }
-    return slab.subarray(at + HEADER_BYTES, end);
+    // Several times quicker than a Buffer's `subarray`.
+    return new Uint8Array(slab.buffer, at + HEADER_BYTES, end - at - HEADER_BYTES);
   }
 
   private write(entry: Entry): Buffer {

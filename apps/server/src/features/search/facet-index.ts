@@ -1,10 +1,11 @@
 import { facetValue, type Conditions, type Facet, type FacetValue, type Filterable } from '@haabaan/core/filter-rule';
 import { FACILITIES } from '@haabaan/core/vocabulary';
 import { breathe, eachGently } from '../../breathe';
-import { addBit, emptyBitset, intersect, setRange, subtract, unite, wordsOf, type Bitset, type Words } from './bitset';
+import { addBit, emptyBitset, intersect, setRange, unite, wordsOf, type Bitset, type Words } from './bitset';
 import { countLeading } from './sorted';
 
 const FACETS: Facet[] = ['deal', 'type', 'city', 'area', 'bedrooms', ...FACILITIES];
+const MOST_UNIONS_KEPT = 64;
 
 /** `price` is the comparable one. */
 export type Priced = Filterable & { price: number };
@@ -36,70 +37,83 @@ async function holdersOf(byPrice: readonly Priced[], facet: Facet): Promise<Hold
   return [...holders.values()];
 }
 
+/** A facet's values, with room for the union of those that a search accepts. */
+interface Column {
+  all: Holders[];
+  scratch: Bitset;
+  /** Types and bedroom counts are chosen in few ways, so their unions are made once. */
+  unions?: Map<string, Bitset>;
+}
+
+/** The listings that meet some conditions, which all lie within `words`. */
+export interface Matches {
+  bits: Bitset;
+  words: Words;
+}
+
+function uniteInto(bits: Bitset, holders: Holders[], words: Words): Bitset {
+  bits.fill(0, words.from, words.to);
+  for (const { positions } of holders) {
+    if (Array.isArray(positions)) for (const position of positions) addBit(bits, position);
+    else unite(bits, positions, words);
+  }
+  return bits;
+}
+
 /** Finds the listings that meet conditions, as positions in price order, 32 at a step. */
 export class FacetIndex {
-  private readonly matches: Bitset;
-  private readonly accepted: Bitset;
+  private readonly bits: Bitset;
 
   private constructor(
-    private readonly byPrice: readonly Priced[],
-    private readonly holders: Map<Facet, Holders[]>,
+    private readonly prices: Float64Array,
+    private readonly columns: Map<Facet, Column>,
   ) {
-    this.matches = emptyBitset(byPrice.length);
-    this.accepted = emptyBitset(byPrice.length);
+    this.bits = emptyBitset(prices.length);
   }
 
   static async build(byPrice: readonly Priced[]): Promise<FacetIndex> {
-    const holders = new Map<Facet, Holders[]>();
-    for (const facet of FACETS) holders.set(facet, await holdersOf(byPrice, facet));
-    return new FacetIndex(byPrice, holders);
+    const prices = new Float64Array(byPrice.length);
+    await eachGently(byPrice, ({ price }, position) => void (prices[position] = price));
+    const columns = new Map<Facet, Column>();
+    for (const facet of FACETS) {
+      const unions = facet === 'type' || facet === 'bedrooms' ? new Map() : undefined;
+      columns.set(facet, { all: await holdersOf(byPrice, facet), scratch: emptyBitset(byPrice.length), unions });
+    }
+    return new FacetIndex(prices, columns);
   }
 
   /** The result is overwritten by the next call. */
-  match({ facets, priceMin, priceMax }: Conditions): Bitset {
-    const { byPrice, matches } = this;
-    let start = countLeading(byPrice, (entry) => entry.price < priceMin);
-    let end = countLeading(byPrice, (entry) => entry.price <= priceMax);
+  match({ facets, priceMin, priceMax }: Conditions): Matches {
+    const { prices, bits } = this;
+    let start = countLeading(prices, (price) => price < priceMin);
+    let end = countLeading(prices, (price) => price <= priceMax);
     const choices = facets.map(({ facet, accepts }) => {
-      const all = this.holders.get(facet)!;
-      const accepted = all.filter(({ value }) => accepts(value));
+      const column = this.columns.get(facet)!;
+      const accepted = column.all.filter(({ value }) => accepts(value));
+      const furthest = accepted.reduce((most, { last }) => Math.max(most, last + 1), 0);
       // Rents and sale prices hardly overlap, so the deal alone rules out much of the order.
-      start = Math.max(start, accepted[0]?.first ?? end);
-      end = Math.min(
-        end,
-        accepted.reduce((furthest, { last }) => Math.max(furthest, last + 1), 0),
-      );
-      return { all, accepted };
+      [start, end] = [Math.max(start, accepted[0]?.first ?? end), Math.min(end, furthest)];
+      return { column, accepted };
     });
-    setRange(matches, start, end);
-
+    setRange(bits, start, end);
     const words = wordsOf(start, end);
-    for (const { all, accepted } of choices) {
-      // A listing has one value of each facet, so taking away the other values gives the same set.
-      if (accepted.length * 2 > all.length) {
-        const wanted = new Set(accepted);
-        subtract(
-          matches,
-          this.union(
-            all.filter((holders) => !wanted.has(holders)),
-            words,
-          ),
-          words,
-        );
-      } else intersect(matches, this.union(accepted, words), words);
-    }
-    return matches;
+    intersect(
+      bits,
+      choices.map(({ column, accepted }) => this.union(column, accepted, words)),
+      words,
+    );
+    return { bits, words };
   }
 
-  /** Right only within `words`. */
-  private union(holders: Holders[], words: Words): Bitset {
+  /** Right at least within `words`. */
+  private union({ scratch, unions }: Column, holders: Holders[], words: Words): Bitset {
     const only = holders.length === 1 ? holders[0]!.positions : [];
     if (!Array.isArray(only)) return only;
-    const bits = this.accepted.fill(0, words.from, words.to);
-    for (const { positions } of holders) {
-      if (Array.isArray(positions)) for (const position of positions) addBit(bits, position);
-      else unite(bits, positions, words);
+    const key = unions ? holders.map(({ value }) => value).join() : '';
+    if (unions && !unions.has(key) && unions.size < MOST_UNIONS_KEPT) {
+      const { length } = this.prices;
+      unions.set(key, uniteInto(emptyBitset(length), holders, wordsOf(0, length)));
     }
-    return bits;
+    return unions?.get(key) ?? uniteInto(scratch, holders, words);
   }
 }

@@ -15,6 +15,7 @@ import { Tallies } from './tallies';
 
 const FOLLOW_EVERY_MS = 500;
 const OPENING = Buffer.from('{"items":[');
+const decoder = new TextDecoder();
 const NO_CARD = Buffer.alloc(0);
 
 interface State {
@@ -87,7 +88,7 @@ export class ReadModel implements ListingSearch {
     const { found, total } = snapshot.page(filters, { sort, limit });
     return {
       items: found.map(
-        ({ entry }) => JSON.parse(this.cards.json(entry, sources).toString().slice(0, -1)) as ListingCard,
+        ({ entry }) => JSON.parse(decoder.decode(this.cards.json(entry, sources)).slice(0, -1)) as ListingCard,
       ),
       total,
     };
@@ -164,7 +165,7 @@ export class ReadModel implements ListingSearch {
   }
 }
 
-function pageOfCards(cards: Buffer[], total: number, nextCursor: string | null): Buffer {
+function pageOfCards(cards: Uint8Array[], total: number, nextCursor: string | null): Buffer {
   const last = cards.pop()?.subarray(0, -1) ?? NO_CARD;
   const closing = Buffer.from(`],"total":${total},"nextCursor":${JSON.stringify(nextCursor)}}`);
   return Buffer.concat([OPENING, ...cards, last, closing]);

@@ -20,6 +20,9 @@ export interface PageRequest {
   repriced?: ReadonlyMap<Entry, number>;
 }
 
+/** How many listings can be walked past in the time that weighing one match takes. */
+const WALK_ADVANTAGE = 4;
+
 const priceKey = (entry: Entry): SortKey => ({ value: entry.price, id: entry.id });
 const ageKey = (entry: Entry): SortKey => ({ value: entry.firstSeenAt, id: entry.id });
 
@@ -60,17 +63,19 @@ export class Snapshot {
   }
 
   count(filters: ListingFilters): number {
-    return countBits(this.index.match(conditionsOf(filters)));
+    const { bits, words } = this.index.match(conditionsOf(filters));
+    return countBits(bits, words);
   }
 
   pins(filters: ListingFilters): MatchedPins {
-    return { all: this.byPrice, ...this.coordinates, matches: listBits(this.index.match(conditionsOf(filters))) };
+    return { all: this.byPrice, ...this.coordinates, matches: listBits(this.index.match(conditionsOf(filters)).bits) };
   }
 
   page(filters: ListingFilters, request: PageRequest): { found: Found[]; total: number } {
     const conditions = conditionsOf(filters);
-    const matches = this.index.match(conditions);
-    const total = countBits(matches);
+    const { bits: matches, words } = this.index.match(conditions);
+    const total = countBits(matches, words);
+    if (total === 0) return { found: [], total };
     const found =
       request.sort === 'newest' ? this.newest(matches, total, request) : this.priced(matches, conditions, request);
     return { found, total };
@@ -80,7 +85,7 @@ export class Snapshot {
     const { byAge, positionOfAge, ageOfPosition } = this;
     const end = after ? countLeading(byAge, (entry) => compareKeys(ageKey(entry), after) < 0) : byAge.length;
     const ages: number[] = [];
-    if (total * total > limit * byAge.length) {
+    if (total * total * WALK_ADVANTAGE > limit * byAge.length) {
       for (let age = end - 1; age >= 0 && ages.length < limit; age--) {
         if (hasBit(matches, positionOfAge[age]!)) ages.push(age);
       }
@@ -102,7 +107,8 @@ export class Snapshot {
     const inOrder = (a: SortKey, b: SortKey): number => (rising ? compareKeys(a, b) : compareKeys(b, a));
     const isAhead = (key: SortKey): boolean => !after || inOrder(key, after) > 0;
     const step = (at: number): number => (rising ? bitFrom(matches, at + 1) : bitBefore(matches, at));
-    const boundary = countLeading(this.byPrice, (entry) => isAhead(priceKey(entry)) !== rising);
+    const edge = rising ? 0 : this.byPrice.length;
+    const boundary = after ? countLeading(this.byPrice, (entry) => isAhead(priceKey(entry)) !== rising) : edge;
 
     const found: Found[] = [];
     for (let at = step(rising ? boundary - 1 : boundary); at >= 0 && found.length < limit; at = step(at)) {

@@ -27,7 +27,7 @@ export async function sortGently<Item>(items: Item[], compare: Compare<Item>): P
 }
 
 /** How many of a sorted list's leading items pass a test. */
-export function countLeading<Item>(items: readonly Item[], passes: (item: Item) => boolean): number {
+export function countLeading<Item>(items: ArrayLike<Item>, passes: (item: Item) => boolean): number {
   let [low, high] = [0, items.length];
   while (low < high) {
     const middle = (low + high) >>> 1;

@@ -54,8 +54,8 @@ async function matcherOf(listings: NewListing[]): Promise<(watcher: Watcher) => 
     return masks.get(revision)!;
   };
   return ({ filters, after }) => {
-    const bits = index.match(conditionsOf(filters));
-    if (after >= earliest) intersect(bits, seenAfter(after));
+    const { bits } = index.match(conditionsOf(filters));
+    if (after >= earliest) intersect(bits, [seenAfter(after)]);
     return bits;
   };
 }
