@@ -9,7 +9,7 @@ import { writeFonts } from './website-fonts.js';
 
 const APP = join(ROOT, 'apps/mobile');
 const OUTPUT = join(APP, 'dist');
-const NOT_INPUTS = ['dist', 'node_modules', 'test', 'android', 'ios', '.expo'];
+const NOT_INPUTS = ['dist', 'node_modules', 'test', 'android', 'ios', '.expo', 'tsconfig.tsbuildinfo'];
 const SCRIPTS = ['scripts/build-website.js', 'scripts/website-fonts.js'];
 
 /** Adds the fonts, and lets the opening picture paint at once: it goes into the page, and the style sheets behind it. */
