@@ -16,6 +16,8 @@ const entryOf = (index) => ({
   }),
 });
 
+const read = (card) => JSON.parse(new TextDecoder().decode(card).slice(0, -1));
+
 test('cards that have made way for others come back the same, and those in hand are never overwritten', () => {
   const cache = new CardCache(2);
   const entries = Array.from({ length: 6000 }, (_, index) => entryOf(index));
@@ -23,8 +25,9 @@ test('cards that have made way for others come back the same, and those in hand 
   expect(entries.at(-1).cardAt).toBe(-1);
 
   for (const lastGoodReadAt of [0, 3_000_000]) {
-    const cards = entries.map((entry) => cache.json(entry, new Map([[1, { lastGoodReadAt }]])));
-    expect(cards.map((card) => JSON.parse(card.toString().slice(0, -1)))).toMatchObject(
+    const sources = new Map([[1, { lastGoodReadAt }]]);
+    const cards = entries.map((entry) => cache.json(entry, sources));
+    expect(cards.map((card) => read(card))).toMatchObject(
       entries.map(({ id, confirmedAt }, index) => ({
         id,
         titleTh: `บ้าน "${index}" 😀`.repeat(20),
@@ -33,4 +36,10 @@ test('cards that have made way for others come back the same, and those in hand 
       })),
     );
   }
+});
+
+test('a card that stays in memory shows each new read of its source', () => {
+  const [cache, entry] = [new CardCache(), entryOf(1)];
+  const checkedAt = (lastGoodReadAt) => read(cache.json(entry, new Map([[1, { lastGoodReadAt }]]))).lastCheckedAt;
+  expect([0, 5000, 9000].map(checkedAt).map(Date.parse)).toEqual([1000, 5000, 9000]);
 });

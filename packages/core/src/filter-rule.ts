@@ -44,7 +44,12 @@ export function facetValue(listing: Filterable, facet: Facet): FacetValue {
 }
 
 function withEnglishNames(names: readonly string[], find: (name: string) => Place | undefined): string[] {
-  return [...new Set(names.flatMap((name) => [name, find(name)?.en ?? name]))];
+  const all = [...names];
+  for (const name of names) {
+    const english = find(name)?.en;
+    if (english && english !== name) all.push(english);
+  }
+  return all;
 }
 
 export function conditionsOf(filters: ListingFilters): Conditions {

@@ -1,7 +1,8 @@
 /** A set of positions, one bit each. */
 export type Bitset = Int32Array;
 
-export const emptyBitset = (positions: number): Bitset => new Int32Array((positions + 31) >>> 5);
+/** It has an even number of words, so that they can be taken in pairs. */
+export const emptyBitset = (positions: number): Bitset => new Int32Array(((positions + 63) >>> 6) * 2);
 
 export function addBit(bits: Bitset, position: number): void {
   bits[position >>> 5]! |= 1 << position;
@@ -29,17 +30,22 @@ export interface Words {
 export const wordsOf = (start: number, end: number): Words => ({ from: start >>> 5, to: (end + 31) >>> 5 });
 const allWords = (bits: Bitset): Words => ({ from: 0, to: bits.length });
 
+/** V8 works on these in machine words, at twice the pace of 32-bit ones. */
+const inPairs = (bits: Bitset): BigInt64Array => new BigInt64Array(bits.buffer);
+
 export function unite(bits: Bitset, other: Bitset, { from, to }: Words): void {
-  for (let word = from | 0, end = to | 0; word < end; word++) bits[word]! |= other[word]!;
+  const [into, a] = [inPairs(bits), inPairs(other)];
+  for (let pair = from >>> 1, end = (to + 1) >>> 1; pair < end; pair++) into[pair]! |= a[pair]!;
 }
 
 /** Takes three sets at a pass, since the loop itself costs more than reading another word. */
 export function intersect(bits: Bitset, others: Bitset[], { from, to }: Words = allWords(bits)): void {
+  const into = inPairs(bits);
   for (let next = 0; next < others.length; next += 3) {
-    const a = others[next]!;
-    const b = others[next + 1] ?? a;
-    const c = others[next + 2] ?? a;
-    for (let word = from | 0, end = to | 0; word < end; word++) bits[word]! &= a[word]! & b[word]! & c[word]!;
+    const a = inPairs(others[next]!);
+    const b = others[next + 1] ? inPairs(others[next + 1]!) : a;
+    const c = others[next + 2] ? inPairs(others[next + 2]!) : a;
+    for (let pair = from >>> 1, end = (to + 1) >>> 1; pair < end; pair++) into[pair]! &= a[pair]! & b[pair]! & c[pair]!;
   }
 }
 

@@ -46,6 +46,8 @@ function entryMaker(): (row: ChangedRow) => Entry {
     sourcePortal: word(row.sourcePortal),
     packedCard: packCard(row),
     cardAt: -1,
+    cardBytes: 0,
+    cardEdition: 0,
     sourceIds: list(row.sourceIds),
     confirmingSourceIds: list(row.confirmingSourceIds),
     confirmedAt: row.confirmedAt,

@@ -7,8 +7,10 @@ export interface Entry extends Filterable, Pin {
   firstSeenAt: number;
   sourcePortal: string;
   packedCard: string;
-  /** Where `CardCache` last wrote its card, or -1. */
+  /** Where `CardCache` last wrote its card, or -1, how long that is, and for which edition its time is right. */
   cardAt: number;
+  cardBytes: number;
+  cardEdition: number;
   /** The sources that have an active advert of it. */
   sourceIds: readonly number[];
   /** Those whose every good read confirms it, so that a quiet day changes no entry. */

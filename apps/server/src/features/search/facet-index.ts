@@ -60,7 +60,7 @@ function uniteInto(bits: Bitset, holders: Holders[], words: Words): Bitset {
   return bits;
 }
 
-/** Finds the listings that meet conditions, as positions in price order, 32 at a step. */
+/** Finds the listings that meet conditions, as positions in price order, 64 at a step. */
 export class FacetIndex {
   private readonly bits: Bitset;
 
@@ -85,8 +85,8 @@ export class FacetIndex {
   /** The result is overwritten by the next call. */
   match({ facets, priceMin, priceMax }: Conditions): Matches {
     const { prices, bits } = this;
-    let start = countLeading(prices, (price) => price < priceMin);
-    let end = countLeading(prices, (price) => price <= priceMax);
+    let start = priceMin > 0 ? countLeading(prices, (price) => price < priceMin) : 0;
+    let end = priceMax < Infinity ? countLeading(prices, (price) => price <= priceMax) : prices.length;
     const choices = facets.map(({ facet, accepts }) => {
       const column = this.columns.get(facet)!;
       const accepted = column.all.filter(({ value }) => accepts(value));

@@ -10,7 +10,7 @@ import { currentRevision, readChanges, readSources } from './changes';
 import { writeCursor, type Cursor } from './cursor';
 import type { Entry, SourceState } from './entry';
 import { pricesAt, readRepricings, type Repricing } from './repricings';
-import { Snapshot } from './snapshot';
+import { Snapshot, sortKey } from './snapshot';
 import { Tallies } from './tallies';
 
 const FOLLOW_EVERY_MS = 500;
@@ -64,20 +64,16 @@ export class ReadModel implements ListingSearch {
   pageJson(filters: ListingFilters, sort: Sort, cursor?: Cursor): Buffer {
     const { snapshot, sources, revision } = this.current;
     const repriced = cursor && sort !== 'newest' ? this.repricedSince(cursor.revision) : undefined;
-    const { found, total } = snapshot.page(filters, {
-      sort,
-      limit: LISTINGS_PER_PAGE + 1,
-      after: cursor?.after,
-      repriced,
-    });
+    const request = { sort, limit: LISTINGS_PER_PAGE + 1, after: cursor?.after, repriced };
+    const { found, total } = snapshot.page(filters, request);
     const page = found.slice(0, LISTINGS_PER_PAGE);
     const nextCursor =
       found.length > page.length
-        ? writeCursor(sort, { revision: cursor?.revision ?? revision, after: page.at(-1)!.key })
+        ? writeCursor(sort, { revision: cursor?.revision ?? revision, after: sortKey(page.at(-1)!, request) })
         : null;
 
     return pageOfCards(
-      page.map(({ entry }) => this.cards.json(entry, sources)),
+      page.map((entry) => this.cards.json(entry, sources)),
       total,
       nextCursor,
     );
@@ -88,7 +84,7 @@ export class ReadModel implements ListingSearch {
     const { found, total } = snapshot.page(filters, { sort, limit });
     return {
       items: found.map(
-        ({ entry }) => JSON.parse(decoder.decode(this.cards.json(entry, sources)).slice(0, -1)) as ListingCard,
+        (entry) => JSON.parse(decoder.decode(this.cards.json(entry, sources)).slice(0, -1)) as ListingCard,
       ),
       total,
     };

@@ -7,11 +7,6 @@ import { cheapestFirst, compareKeys, oldestFirst, type Entry, type SortKey } fro
 import { FacetIndex } from './facet-index';
 import { countLeading, mergeSorted, sortGently } from './sorted';
 
-export interface Found {
-  entry: Entry;
-  key: SortKey;
-}
-
 export interface PageRequest {
   sort: Sort;
   limit: number;
@@ -25,6 +20,11 @@ const WALK_ADVANTAGE = 4;
 
 const priceKey = (entry: Entry): SortKey => ({ value: entry.price, id: entry.id });
 const ageKey = (entry: Entry): SortKey => ({ value: entry.firstSeenAt, id: entry.id });
+
+/** Where a listing stands in the order that a request asks for. */
+export function sortKey(entry: Entry, { sort, repriced }: PageRequest): SortKey {
+  return sort === 'newest' ? ageKey(entry) : { value: repriced?.get(entry) ?? entry.price, id: entry.id };
+}
 
 async function updated(order: Entry[], added: Entry[], compare: (a: Entry, b: Entry) => number): Promise<Entry[]> {
   const kept: Entry[] = [];
@@ -71,7 +71,7 @@ export class Snapshot {
     return { all: this.byPrice, ...this.coordinates, matches: listBits(this.index.match(conditionsOf(filters)).bits) };
   }
 
-  page(filters: ListingFilters, request: PageRequest): { found: Found[]; total: number } {
+  page(filters: ListingFilters, request: PageRequest): { found: Entry[]; total: number } {
     const conditions = conditionsOf(filters);
     const { bits: matches, words } = this.index.match(conditions);
     const total = countBits(matches, words);
@@ -81,7 +81,7 @@ export class Snapshot {
     return { found, total };
   }
 
-  private newest(matches: Bitset, total: number, { after, limit }: PageRequest): Found[] {
+  private newest(matches: Bitset, total: number, { after, limit }: PageRequest): Entry[] {
     const { byAge, positionOfAge, ageOfPosition } = this;
     const end = after ? countLeading(byAge, (entry) => compareKeys(ageKey(entry), after) < 0) : byAge.length;
     const ages: number[] = [];
@@ -99,10 +99,11 @@ export class Snapshot {
         ages[slot] = age;
       }
     }
-    return ages.map((age) => ({ entry: byAge[age]!, key: ageKey(byAge[age]!) }));
+    return ages.map((age) => byAge[age]!);
   }
 
-  private priced(matches: Bitset, conditions: Conditions, { sort, after, limit, repriced }: PageRequest): Found[] {
+  private priced(matches: Bitset, conditions: Conditions, request: PageRequest): Entry[] {
+    const { sort, after, limit, repriced } = request;
     const rising = sort === 'price_asc';
     const inOrder = (a: SortKey, b: SortKey): number => (rising ? compareKeys(a, b) : compareKeys(b, a));
     const isAhead = (key: SortKey): boolean => !after || inOrder(key, after) > 0;
@@ -110,19 +111,19 @@ export class Snapshot {
     const edge = rising ? 0 : this.byPrice.length;
     const boundary = after ? countLeading(this.byPrice, (entry) => isAhead(priceKey(entry)) !== rising) : edge;
 
-    const found: Found[] = [];
+    const found: Entry[] = [];
     for (let at = step(rising ? boundary - 1 : boundary); at >= 0 && found.length < limit; at = step(at)) {
       const entry = this.byPrice[at]!;
-      if (!repriced?.has(entry)) found.push({ entry, key: priceKey(entry) });
+      if (!repriced?.has(entry)) found.push(entry);
     }
     if (!repriced?.size) return found;
 
-    const last = found[limit - 1]?.key;
+    const last = found.length === limit && priceKey(found.at(-1)!);
     for (const [entry, value] of repriced) {
       const key = { value, id: entry.id };
       const onPage = isAhead(key) && (!last || inOrder(key, last) < 0);
-      if (onPage && meetsConditions(entry, conditions)) found.push({ entry, key });
+      if (onPage && meetsConditions(entry, conditions)) found.push(entry);
     }
-    return found.sort((a, b) => inOrder(a.key, b.key)).slice(0, limit);
+    return found.sort((a, b) => inOrder(sortKey(a, request), sortKey(b, request))).slice(0, limit);
   }
 }
