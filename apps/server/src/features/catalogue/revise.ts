@@ -37,12 +37,15 @@ export const listingsFrom =
   async (tx: Transaction): Promise<string[]> =>
     (await tx.execute<{ listing_id: string }>(statement)).rows.map((row) => row.listing_id);
 
+/** The row `h`. Without `offset 0`, a table that has no statistics yet is scanned whole for every batch. */
+const latestEvent = (listingId: string): SQL =>
+  sql.raw(`lateral (select * from listing_history where listing_id = ${listingId} and until is null offset 0) h`);
+
 async function load(tx: Transaction, ids: string[]): Promise<[ListingState[], Advert[]]> {
   const listings = await tx.execute(sql`
     select l.id, l.advert_id as "advertId", l.inactive_reason as "inactiveReason", ${epochMs(sql`h.at`)} as since,
       ${selectFrom('h', MARKET_FACTS)}
-    from ${valueRows(ids, 'id', 'uuid')} join listings l using (id),
-      lateral (select * from listing_history where listing_id = l.id and until is null offset 0) h`);
+    from ${valueRows(ids, 'id', 'uuid')} join listings l using (id), ${latestEvent('l.id')}`);
   const adverts = await tx.execute(sql`
     select ${selectFrom('a', ['id', 'listingId', 'sourceId', 'ref', ...MARKET_FACTS])}, s.portal, ${OBSERVED},
       ${epochMs(sql`a.confirmed_at`)} as "confirmedAt", ${epochMs(sql`s.last_good_read_at`)} as "sourceReadAt",
@@ -96,8 +99,8 @@ async function store(
         inactive_reason = excluded.inactive_reason,
         inactive_at = case when excluded.inactive_at is not null then coalesce(l.inactive_at, excluded.inactive_at) end
     ), ended as (
-      update listing_history h set until = ${moment('s.at')} from settled s
-      where s.kind is not null and h.listing_id = s.id and h.until is null
+      update listing_history set until = ${moment('s.at')} from settled s, ${latestEvent('s.id')}
+      where s.kind is not null and listing_history.id = h.id
     )
     insert into listing_history (listing_id, kind, reason, at, revision, price_before, ${columnsOf(MARKET_FACTS)})
     select id, kind, reason, ${moment('at')}, ${revision}, "priceBefore", ${namesOf(MARKET_FACTS)}

@@ -9,9 +9,9 @@ import { batchesOf, eachField, spooledRows, ROW_FIELDS, valueRows } from './sql'
 
 const NEW_FACTS = eachField(ROW_FIELDS, (column, name) => `${column} = r.${name}`);
 
-/** Looks each advert up by the whole of its key, whatever the planner believes of a table that has just grown. */
+/** The row `known`. The limit makes it one index look-up, whatever the planner believes of a table that has just grown. */
 const advertOfRef = (sourceId: number): SQL =>
-  sql`a.id = (select id from adverts where source_id = ${sourceId} and ref = r.ref)`;
+  sql`lateral (select id, url, moved_from from adverts where source_id = ${sourceId} and ref = r.ref limit 1) known`;
 
 /** Stores what a read says of the adverts that we already hold. Those that must go stay until `removeDue`. */
 export async function storeUpdates(
@@ -38,7 +38,8 @@ export async function storeUpdates(
     for (const batch of batchesOf(refs)) {
       const statement = sql`
         update adverts a set standing = ${standing}, held_at = ${standing === 'held' ? run.at : null}
-        from ${valueRows(batch, 'ref', 'text')} where ${advertOfRef(sourceId)} returning a.id, a.listing_id`;
+        from ${valueRows(batch, 'ref', 'text')}, ${advertOfRef(sourceId)}
+        where a.id = known.id returning a.id, a.listing_id`;
       await (standing === 'listed' ? relist(statement) : revise(run, { observe: listingsFrom(statement) }));
     }
   }
@@ -47,8 +48,8 @@ export async function storeUpdates(
     // A link that has moved keeps its new address until the source gives another, which then counts as unvisited.
     const statement = sql`
       with found as (
-        select r.*, a.id, r.url is not distinct from coalesce(a.moved_from, a.url) as same_link
-        from ${spooledRows(await readExtent(feed.spool, rows))} join adverts a on ${advertOfRef(sourceId)}
+        select r.*, known.id, r.url is not distinct from coalesce(known.moved_from, known.url) as same_link
+        from ${spooledRows(await readExtent(feed.spool, rows))}, ${advertOfRef(sourceId)}
       ), relinked as (
         delete from link_checks where advert_id = any(array(select id from found where not same_link))
       )
