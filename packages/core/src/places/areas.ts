@@ -21,7 +21,7 @@ Talat Nuea|ตลาดเหนือ|7.879|98.381|Talat Nua;Talad Nuea
 Ratsada|รัษฎา|7.908|98.392|Rassada;Rasada
 Ko Sire|เกาะสิเหร่|7.887|98.428|Koh Sirey;Koh Siray;Ko Siray;สิเหร่
 Ko Kaeo|เกาะแก้ว|7.955|98.38|Koh Kaew;Ko Kaew;Koh Keaw;Boat Lagoon
-Choeng Thale|เชิงทะเล|7.996|98.309|Cherng Talay;Cherngtalay;Choeng Talay;Cherng Thalay
+Choeng Thale|เชิงทะเล|7.996|98.309|Cherng Talay;Cherngtalay;Choeng Talay;Cherng Thalay;Boat Avenue
 Bang Tao|บางเทา|7.985|98.293|Bangtao;Bang Thao
 Laguna|ลากูน่า|8.001|98.297|Laguna Phuket;ลากูนา
 Layan|ลายัน|8.032|98.298|Layan Beach

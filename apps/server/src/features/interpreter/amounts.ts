@@ -22,7 +22,8 @@ function isPrice({ low, high, unit, scale, period, bound }: Figure): boolean {
 function priceLimits({ low, high, bound, period }: Figure): Limits {
   const monthly = (price: number): number =>
     Math.min(MAX_PRICE_THB, Math.round(period === 'year' ? price / 12 : price));
-  if (high !== undefined) return { min: monthly(low), max: monthly(high) };
+  // "No more than 2-3 million" is a loose ceiling, and sets no floor.
+  if (high !== undefined) return { min: bound?.side === 'max' ? undefined : monthly(low), max: monthly(high) };
   if (bound?.side === 'about') return { min: monthly(low * (1 - LEEWAY)), max: monthly(low * (1 + LEEWAY)) };
   if (bound?.side === 'min') return { min: monthly(low) };
   return { max: monthly(low) };

@@ -17,6 +17,15 @@ export const MOST_BEDROOMS = 30;
 /** No home is sold or rented for less. */
 export const LEAST_PRICE = 500;
 
+/** How far into the next unit a word reaches: สองหมื่นกว่า is "twenty-odd thousand", สองล้านต้นๆ "a little over two million". */
+const ODD_SHARES = new Map<string, [least: number, most: number]>([
+  ['กว่า', [0, 1]],
+  ['ต้น', [0, 0.5]],
+  ['นิด', [0, 0.5]],
+  ['กลาง', [0.3, 0.7]],
+  ['ปลาย', [0.5, 1]],
+]);
+
 function unitAfter(token: Token, value: number): Figure['unit'] {
   if (isAny(token, 'bedrooms', 'rooms')) return value <= MOST_BEDROOMS ? 'bedrooms' : undefined;
   // "Bath" is also how many people spell baht.
@@ -48,9 +57,10 @@ function readOne(tokens: Token[], at: number): Figure | undefined {
     const labelled = isAny(tokens[at - 1], 'bedrooms') && !isAny(tokens[at - 2], 'number');
     if (unit === 'other' && beforeNumber && labelled) break;
     if (unit === 'baht' && beforeNumber && figure.low < LEAST_PRICE) break;
+    const odd = figure.scale > 1 && tokens[figure.to - 1]!.end === token.start && ODD_SHARES.get(token.text);
     if (unit) figure.unit = unit;
-    // สองหมื่นกว่า is "twenty-odd thousand".
-    else if (token.text === 'กว่า' && figure.scale > 1 && !beforeNumber) figure.high = figure.low + figure.scale;
+    else if (odd && !(beforeNumber && tokens[figure.to + 1]!.start === token.end))
+      [figure.low, figure.high] = [figure.low + odd[0] * figure.scale, figure.low + odd[1] * figure.scale];
     else if (token.kind === 'bound' && token.stands === 'after' && !figure.bound) {
       // "And under 30k" bounds the next number, and "30k + pool" none.
       if (

@@ -21,6 +21,7 @@ export const GRAMMAR_WORDS: Words = [
   ['hundred, hundred and', { kind: 'scale', value: 100 }],
   ['thousand, grand, เค', { kind: 'scale', value: 1e3 }],
   ['หมืน', { kind: 'scale', value: 1e4 }],
+  ['ล', { kind: 'scale', value: 1e6 }],
   ['billion', { kind: 'scale', value: 1e9 }],
   [`half, half a, and a half, ${THAI_HALF}`, { kind: 'half' }],
   ['baht, bahts, thai baht, bht, bt, thb, ฿, บาท, บ', { kind: 'baht' }],

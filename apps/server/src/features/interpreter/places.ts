@@ -22,7 +22,9 @@ function unknownNameAt(text: string, tokens: Token[], at: number): { name: strin
     isAny(tokens[index], 'unknown') || (isAny(tokens[index], 'wish') && isCapitalised(index));
   const follows = (index: number): boolean =>
     !isThai(tokens[index]!.text) || tokens[index - 1]!.end === tokens[index]!.start;
-  if (!partOfName(at)) return undefined;
+  // สามกอง and แสนสุข begin with the words for three and a hundred thousand.
+  const beginsWithNumber = isAny(tokens[at], 'number') && isThai(tokens[at]!.text);
+  if (!partOfName(at) && !beginsWithNumber) return undefined;
   let next = at + 1;
   while (
     (partOfName(next) || (isAny(tokens[next], 'wish') && isThai(tokens[next]!.text) && next === at + 1)) &&
