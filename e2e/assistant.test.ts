@@ -114,7 +114,7 @@ describe('the concierge', () => {
     await page.context().setOffline(true);
     await page.reload();
     await page.getByText("You're offline").waitFor();
-    await replies(page).getByText('I found 7 listings').waitFor();
+    await replies(page).getByText('I found 7 matches').waitFor();
     expect(await composer(page).isEditable()).toBe(false);
     await page.goto('/concierge');
     expect(await page.getByRole('button', { name: 'New chat' }).isDisabled()).toBe(true);

@@ -65,7 +65,7 @@ test('Acceptance check 11: after a relaunch in airplane mode the chat can be rea
   await waitFor(() => expect(require('@/storage').cache.getString('queries')).toContain('"role":"assistant"'));
   act(() => setConnected(false));
   app.launch(path);
-  await screen.findByText(/I found 1 listing/);
+  await screen.findByText(/I found 1 match/);
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toBeDisabled();
 });

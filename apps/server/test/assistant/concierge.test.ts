@@ -36,7 +36,7 @@ describe('answers', () => {
     const chat = await startChat(server);
     const reply = await chat.ask('pool villas for sale in Rawai');
     expect(reply.citedListingIds.toSorted()).toEqual(ids.slice(0, 2).toSorted());
-    expect(reply.text).toBe('I found 2 listings of villas for sale in Rawai with a pool.');
+    expect(reply.text).toBe('I found 2 matches for villas for sale in Rawai with a pool.');
     expect(chat.events.map(([name]) => name)).toEqual(['chat:typing', 'chat:reply']);
     expect((await chat.read()).messages).toMatchObject([
       { role: 'user' },
@@ -48,7 +48,7 @@ describe('answers', () => {
   });
 
   test.each([
-    ['villa in Rawai under 2m', /found nothing matching.*There are 3 listings/],
+    ['villa in Rawai under 2m', /found nothing matching.*in Rawai finds 3/],
     ['condo in Atlantis', /found nothing matching.*Atlantis/],
     ['Can a foreigner own land in Rawai?', /can’t give legal advice.*professional/],
     ['What tax do I pay on a condo?', /can’t give legal advice/],

@@ -84,6 +84,6 @@ test.each([
 ])('the built-in reply stands when the model %s', async (_, arrange) => {
   arrange();
   const reply = await (await startChat(server)).ask(VILLAS);
-  expect(reply.text).toMatch(/^I found 2 listings/);
+  expect(reply.text).toMatch(/^I found 2 matches/);
   expect(reply.citedListingIds.toSorted()).toEqual(ids.slice(0, 2).toSorted());
 });

@@ -43,12 +43,11 @@ export const ENGLISH: Phrasebook = {
   having: (things) => ` with ${things}`,
   upTo: (amount) => `up to ${amount}`,
   atLeast: (amount) => `at least ${amount}`,
-  found: (wanted, total) => `I found ${counted(total, 'listing')} of ${wanted}.`,
+  found: (wanted, total) => `I found ${total} ${total === 1 ? 'match' : 'matches'} for ${wanted}.`,
   showing: (count, order) => `Here ${count === 1 ? 'is the' : `are the ${count}`} ${ORDERS[order]}.`,
   nothing: (wanted) => `I found nothing matching: no ${wanted}.`,
   noMore: 'I found nothing else matching. That was all of them.',
-  loosen: (wanted, total) =>
-    `There ${total === 1 ? 'is' : 'are'} ${counted(total, 'listing')} of ${wanted}, if you can be flexible.`,
+  loosen: (wanted, total) => `If you can be flexible, a search for ${wanted} finds ${total}.`,
   unknownPlace: (name) =>
     `I found nothing matching, because I don’t know a place called “${name}”. Try a city or an area, such as Rawai.`,
   unfiltered: (phrases) => `I can’t search by ${phrases}, so check that in each listing.`,
