@@ -26,7 +26,7 @@ test('cards that have made way for others come back the same, and those in hand 
 
   for (const lastGoodReadAt of [0, 3_000_000]) {
     const sources = new Map([[1, { lastGoodReadAt }]]);
-    const cards = entries.map((entry) => cache.json(entry, sources));
+    const cards = cache.json(entries, sources);
     expect(cards.map((card) => read(card))).toMatchObject(
       entries.map(({ id, confirmedAt }, index) => ({
         id,
@@ -40,6 +40,6 @@ test('cards that have made way for others come back the same, and those in hand 
 
 test('a card that stays in memory shows each new read of its source', () => {
   const [cache, entry] = [new CardCache(), entryOf(1)];
-  const checkedAt = (lastGoodReadAt) => read(cache.json(entry, new Map([[1, { lastGoodReadAt }]]))).lastCheckedAt;
+  const checkedAt = (lastGoodReadAt) => read(cache.json([entry], new Map([[1, { lastGoodReadAt }]]))[0]).lastCheckedAt;
   expect([0, 5000, 9000].map(checkedAt).map(Date.parse)).toEqual([1000, 5000, 9000]);
 });

@@ -5,13 +5,9 @@ import { checkRanges, filterFields as fields, type ListingFilters } from './filt
 export function commaList<List extends z.ZodType>(list: List): z.ZodType<z.output<List>> {
   return z.preprocess((value) => {
     if (value === undefined) return [];
-    return [
-      ...new Set(
-        String(value)
-          .split(',')
-          .map((item) => item.trim()),
-      ),
-    ].filter(Boolean);
+    const text = String(value);
+    const items = text.includes(',') ? [...new Set(text.split(',').map((item) => item.trim()))] : [text.trim()];
+    return items.filter(Boolean);
   }, list.optional()) as z.ZodType<z.output<List>>;
 }
 

@@ -8,6 +8,11 @@ const SLABS = 192;
 const AFTER_TIME = '"},';
 const BLANK_TIME = new Date(0).toISOString();
 
+function checkedAt({ confirmedAt, confirmingSourceIds }: Entry, sources: ReadonlyMap<number, SourceState>): string {
+  const reads = confirmingSourceIds.map((id) => sources.get(id)?.lastGoodReadAt ?? 0);
+  return new Date(Math.max(confirmedAt, ...reads)).toISOString();
+}
+
 /** Cards ready to send, in a fixed amount of memory. Once that is full, the oldest make way and are made again if asked for. */
 export class CardCache {
   private readonly slabs = new Map<number, Buffer>();
@@ -23,19 +28,21 @@ export class CardCache {
     if (this.slabs.size < this.mostSlabs) this.write(entry);
   }
 
-  /** A card's JSON and a comma. Its time is rewritten in place when the sources have been read since. */
-  json(entry: Entry, sources: ReadonlyMap<number, SourceState>): Uint8Array {
-    const slab = this.slabs.get(Math.floor(entry.cardAt / SLAB_BYTES)) ?? this.write(entry);
-    const at = entry.cardAt % SLAB_BYTES;
+  /** Each card's JSON and a comma. Its time is rewritten in place when the sources have been read since. */
+  json(entries: readonly Entry[], sources: ReadonlyMap<number, SourceState>): Uint8Array[] {
     if (sources !== this.sources) [this.sources, this.edition] = [sources, this.edition + 1];
-    if (entry.cardEdition !== this.edition) {
-      let checkedAt = entry.confirmedAt;
-      for (const id of entry.confirmingSourceIds) checkedAt = Math.max(checkedAt, sources.get(id)?.lastGoodReadAt ?? 0);
-      slab.write(new Date(checkedAt).toISOString(), at + entry.cardBytes - AFTER_TIME.length - BLANK_TIME.length);
-      entry.cardEdition = this.edition;
-    }
-    // Several times quicker than a Buffer's `subarray`.
-    return new Uint8Array(slab.buffer, at, entry.cardBytes);
+    // The entries lie far apart, and in a loop this short the processor fetches them all at once.
+    const slabNumbers = entries.map(({ cardAt }) => Math.floor(cardAt / SLAB_BYTES));
+    return entries.map((entry, index) => {
+      const slab = this.slabs.get(slabNumbers[index]!) ?? this.write(entry);
+      const at = entry.cardAt % SLAB_BYTES;
+      if (entry.cardEdition !== this.edition) {
+        slab.write(checkedAt(entry, sources), at + entry.cardBytes - AFTER_TIME.length - BLANK_TIME.length);
+        entry.cardEdition = this.edition;
+      }
+      // Several times quicker than a Buffer's `subarray`.
+      return new Uint8Array(slab.buffer, at, entry.cardBytes);
+    });
   }
 
   private write(entry: Entry): Buffer {

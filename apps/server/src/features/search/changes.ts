@@ -29,6 +29,10 @@ function entryMaker(): (row: ChangedRow) => Entry {
   const word = interner(String) as <Word extends string>(word: Word) => Word;
   const list = interner((key) => JSON.parse(`[${key}]`) as never[]);
   return (row) => ({
+    // A page reads only these of most entries. Coming first, they share a cache line with the object's header.
+    cardAt: -1,
+    cardBytes: 0,
+    cardEdition: 0,
     id: row.id,
     deal: word(row.deal),
     type: word(row.type),
@@ -45,9 +49,6 @@ function entryMaker(): (row: ChangedRow) => Entry {
     firstSeenAt: row.firstSeenAt,
     sourcePortal: word(row.sourcePortal),
     packedCard: packCard(row),
-    cardAt: -1,
-    cardBytes: 0,
-    cardEdition: 0,
     sourceIds: list(row.sourceIds),
     confirmingSourceIds: list(row.confirmingSourceIds),
     confirmedAt: row.confirmedAt,

@@ -72,22 +72,14 @@ export class ReadModel implements ListingSearch {
         ? writeCursor(sort, { revision: cursor?.revision ?? revision, after: sortKey(page.at(-1)!, request) })
         : null;
 
-    return pageOfCards(
-      page.map((entry) => this.cards.json(entry, sources)),
-      total,
-      nextCursor,
-    );
+    return pageOfCards(this.cards.json(page, sources), total, nextCursor);
   }
 
   find(filters: ListingFilters, sort: Sort, limit: number): { items: ListingCard[]; total: number } {
     const { snapshot, sources } = this.current;
     const { found, total } = snapshot.page(filters, { sort, limit });
-    return {
-      items: found.map(
-        (entry) => JSON.parse(decoder.decode(this.cards.json(entry, sources)).slice(0, -1)) as ListingCard,
-      ),
-      total,
-    };
+    const items = this.cards.json(found, sources).map((card) => JSON.parse(decoder.decode(card).slice(0, -1)));
+    return { items, total };
   }
 
   count(filters: ListingFilters): number {

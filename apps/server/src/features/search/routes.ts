@@ -6,9 +6,11 @@ import type { Feature } from '../../feature';
 import { readCursor } from './cursor';
 import type { ReadModel } from './read-model';
 
-const searchQuery = z
-  .object({ ...filterQueryFields, sort: z.enum(SORTS).default('newest'), cursor: z.string().max(200).optional() })
-  .superRefine(checkRanges);
+const searchQuery = z.compile(
+  z
+    .object({ ...filterQueryFields, sort: z.enum(SORTS).default('newest'), cursor: z.string().max(200).optional() })
+    .superRefine(checkRanges),
+);
 
 export const searchFeature = (readModel: ReadModel): Feature => ({
   routes(api) {
@@ -21,13 +23,13 @@ export const searchFeature = (readModel: ReadModel): Feature => ({
           response: { 200: listingPageSchema },
         },
       },
-      async ({ query }, reply) => {
+      ({ query }, reply) => {
         const cursor = query.cursor ? readCursor(query.sort, query.cursor) : undefined;
-        // The page before may have come from a server that is ahead of this one.
-        if (cursor && cursor.revision > readModel.revision) await readModel.refresh();
         // Fastify sends a Buffer as it is, past the schema's serialiser.
-        const page = readModel.pageJson(query, query.sort, cursor) as never;
-        return reply.type('application/json; charset=utf-8').send(page);
+        const page = (): never => readModel.pageJson(query, query.sort, cursor) as never;
+        reply.type('application/json; charset=utf-8');
+        // The page before may have come from a server that is ahead of this one.
+        return cursor && cursor.revision > readModel.revision ? readModel.refresh().then(page) : page();
       },
     );
     api.get(
