@@ -35,7 +35,13 @@ export async function buildApp(services: Services, features: Feature[]): Promise
 
   app.addHook('onRequest', sendSecurityHeaders(settings));
   await app.register(cookie);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false, zlibOptions: { level: 1 } });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    zlibOptions: { level: 1 },
+    // A stream costs more to set up than a page of results does to compress.
+    syncThreshold: 64 * 1024,
+  });
   await app.register(swagger, {
     openapi: {
       info: { title: 'Haabaan', version: '1' },
