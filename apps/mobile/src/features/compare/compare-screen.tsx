@@ -10,11 +10,16 @@ import { listingPath } from '@/features/listings';
 import { FEWEST_COMPARED, MOST_COMPARED, useSaved } from '@/features/saved';
 import { useFormats, useLanguage, useT } from '@/i18n';
 import { useDesktop } from '@/lib';
-import { isLargeText } from '@/theme';
+import { textScale } from '@/theme';
 import { Blank, Loading, Photo, Screen, Tap, Text } from '@/ui';
 
 const UNKNOWN = '–';
-const LARGE_TEXT_COLUMN = 190;
+
+/** With less room than this the table scrolls sideways, so that no price breaks across lines. */
+function leastWidth(listings: ListingCard[]): number {
+  const column = listings.some(({ priceThb }) => priceThb >= 100_000_000) ? 108 : 95;
+  return column * textScale() * listings.length;
+}
 
 function ColumnHead({ listing }: { listing: ListingCard }): ReactElement {
   const t = useT();
@@ -138,7 +143,7 @@ export function CompareScreen(): ReactElement {
         <ScrollView
           horizontal
           className="grow-0"
-          contentContainerStyle={{ width: '100%', minWidth: isLargeText() ? LARGE_TEXT_COLUMN * listings.length : 0 }}
+          contentContainerStyle={{ width: '100%', minWidth: leastWidth(listings) }}
         >
           <Table listings={listings} />
         </ScrollView>
