@@ -1,18 +1,18 @@
-import { NO_FILTERS, type ListingFilters } from '@haabaan/core/filters';
+import type { ListingFilters } from '@haabaan/core/filters';
 import { clsx } from 'clsx';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSite } from '@/api/listings';
 import { AiSearchBox, InterpretationHeader } from '@/features/ai-search';
-import { describeFilters } from '@/features/filters';
 import { BrowseList } from '@/features/listings';
 import { ResultsMap } from '@/features/map';
 import { SaveAsWatch } from '@/features/watches';
-import { useLanguage, useT } from '@/i18n';
+import { useT } from '@/i18n';
 import { useBackButton, useDesktop, useTabsClearance } from '@/lib';
-import { Blank, Button, focusInside, Icon, Loading, Screen, SkipLink, Text, useTopInset } from '@/ui';
+import { Button, focusInside, Icon, Loading, Screen, SkipLink, Text, useTopInset } from '@/ui';
 import { useFilterPanel } from './filter-panel';
 import { FilterButton, FilterRail } from './filter-rail';
+import { NoResults } from './no-results';
 import { PortalTicker } from './portal-ticker';
 import { useResults } from './results';
 import { useSearch } from './search-state';
@@ -32,11 +32,10 @@ function SampleNotice(): ReactElement {
 
 export function FindHomes(): ReactElement {
   const t = useT();
-  const language = useLanguage();
   const desktop = useDesktop();
   const top = useTopInset();
   const clearance = useTabsClearance();
-  const [search, change] = useSearch();
+  const { search, change, untouched } = useSearch();
   const { filters, sort } = search;
   const fields = { filters, onChange: (next: ListingFilters) => change({ filters: next }) };
   const [panel, openPanel] = useFilterPanel(fields);
@@ -47,7 +46,6 @@ export function FindHomes(): ReactElement {
   const mapShown = mapChoice ?? desktop;
   const covered = mapShown && !desktop;
   useBackButton(covered, setMapChoice, false);
-  const narrowed = describeFilters({ ...filters, deal: null }, language).length > 0;
 
   const mapToggle = {
     icon: covered ? 'list' : 'map-outline',
@@ -69,16 +67,6 @@ export function FindHomes(): ReactElement {
       {site.data?.sampleMarket && <SampleNotice />}
     </View>
   );
-  const empty = narrowed ? (
-    <Blank
-      icon="search-outline"
-      title={t('search.none')}
-      message={t('search.noneHint')}
-      action={{ label: t('search.clear'), onPress: () => fields.onChange({ ...NO_FILTERS, deal: filters.deal }) }}
-    />
-  ) : (
-    <Blank icon="home-outline" title={t('search.noneYet')} message={t('search.noneYetHint')} />
-  );
   // On a first visit the list waits to hear whether the sample notice goes above it.
   const list =
     site.isLoading && query.isPending ? (
@@ -89,7 +77,7 @@ export function FindHomes(): ReactElement {
         listings={listings}
         query={query}
         header={covered ? undefined : header}
-        empty={empty}
+        empty={<NoResults {...fields} yielding={untouched && !query.isFetching} />}
       />
     );
 

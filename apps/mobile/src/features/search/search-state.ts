@@ -37,8 +37,15 @@ function show({ filters, sort }: Search): void {
   router.setParams(Object.fromEntries(NAMES.map((name) => [name, query[name]])));
 }
 
+interface SearchState {
+  search: Search;
+  change: (part: Partial<Search>) => void;
+  /** The screen is in view with the search that a first visit gets. */
+  untouched: boolean;
+}
+
 /** The search lives in the address. An address without one, as at a launch, resumes the last. */
-export function useSearch(): [Search, (change: Partial<Search>) => void] {
+export function useSearch(): SearchState {
   const params = useLocalSearchParams();
   const navigation = useNavigation();
   const focused = useIsFocused();
@@ -58,5 +65,6 @@ export function useSearch(): [Search, (change: Partial<Search>) => void] {
     return () => clearTimeout(timer);
   }, [focused, text, unnamed, navigation]);
 
-  return [search, (change) => show({ ...search, ...change })];
+  const untouched = focused && unnamed && text === FIRST_SEARCH;
+  return { search, untouched, change: (part) => show({ ...search, ...part }) };
 }
