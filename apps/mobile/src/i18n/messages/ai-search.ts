@@ -3,7 +3,7 @@ import { defineMessages } from '../define-messages';
 export const aiSearch = defineMessages({
   en: {
     label: 'Describe the home you want',
-    example: '2 bed condo in Kata under 30k',
+    example: 'Condo in Kata under 30k',
     submit: 'Search',
     clear: 'Clear the text',
     working: 'Reading your search',
