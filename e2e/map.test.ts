@@ -86,6 +86,19 @@ describe('over the outline', () => {
   });
 });
 
+describe('far from the coast and from any area', () => {
+  const site = setUpWebsite();
+
+  test("a home's map draws back until it has a place to name", async () => {
+    const [id] = await site.server.seed([{ city: 'Nonthaburi', areaName: '', lat: 13.87, lng: 100.36 }]);
+    const page = await site.open(`/listing/${id}`);
+    const map = page.locator('.leaflet-container');
+    await map.scrollIntoViewIfNeeded();
+    await expect.poll(() => map.innerText()).toContain('Taling Chan');
+    await screenshot(page, 'map-inland');
+  });
+});
+
 describe("over the operator's tiles", () => {
   const requested = [];
   const site = setUpWebsite(async () => {

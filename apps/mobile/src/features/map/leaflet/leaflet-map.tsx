@@ -1,6 +1,6 @@
 import 'leaflet/dist/leaflet.css';
 import { isWithin, MAX_ZOOM, MIN_ZOOM } from '@haabaan/core/map';
-import { useRef, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSite } from '@/api/listings';
 import { useLanguage, useT } from '@/i18n';
@@ -9,14 +9,16 @@ import { PinBadge } from '../pin-badge';
 import type { MapSurfaceProps } from '../surface';
 import { SEA } from './outline-layer';
 import { Pinned } from './pinned';
-import { placeLabels } from './place-labels';
+import { placeLabels, withPlaceInView } from './place-labels';
 import { useLeaflet } from './use-leaflet';
 
 function DrawnMap({ tileUrl, ...props }: MapSurfaceProps & { tileUrl: string | null }): ReactElement {
   const t = useT();
   const language = useLanguage();
   const element = useRef<HTMLDivElement>(null);
-  const shown = useLeaflet(element, tileUrl, props);
+  const bare = props.embedded && !tileUrl;
+  const camera = useMemo(() => (bare ? withPlaceInView(props.camera) : props.camera), [bare, props.camera]);
+  const shown = useLeaflet(element, tileUrl, { ...props, camera });
   const { pins, label } = props;
 
   let content = null;
