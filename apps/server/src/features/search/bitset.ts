@@ -1,8 +1,10 @@
 /** A set of positions, one bit each. */
 export type Bitset = Int32Array;
 
-/** It has an even number of words, so that they can be taken in pairs. */
-export const emptyBitset = (positions: number): Bitset => new Int32Array(((positions + 63) >>> 6) * 2);
+/** Words come in blocks of eight, which a loop takes at one step, since a step costs more than a word. */
+const wordsFor = (positions: number): number => ((positions + 255) >>> 8) * 8;
+
+export const emptyBitset = (positions: number): Bitset => new Int32Array(wordsFor(positions));
 
 export function addBit(bits: Bitset, position: number): void {
   bits[position >>> 5]! |= 1 << position;
@@ -27,37 +29,57 @@ export interface Words {
   to: number;
 }
 
-export const wordsOf = (start: number, end: number): Words => ({ from: start >>> 5, to: (end + 31) >>> 5 });
+export const wordsOf = (start: number, end: number): Words => ({ from: (start >>> 8) * 8, to: wordsFor(end) });
 const allWords = (bits: Bitset): Words => ({ from: 0, to: bits.length });
 
 /** V8 works on these in machine words, at twice the pace of 32-bit ones. */
 const inPairs = (bits: Bitset): BigInt64Array => new BigInt64Array(bits.buffer);
 
 export function unite(bits: Bitset, other: Bitset, { from, to }: Words): void {
-  const [into, a] = [inPairs(bits), inPairs(other)];
-  for (let pair = from >>> 1, end = (to + 1) >>> 1; pair < end; pair++) into[pair]! |= a[pair]!;
+  const [into, pairs] = [inPairs(bits), inPairs(other)];
+  for (let at = from >> 1, end = to >> 1; at < end; at += 4) {
+    into[at]! |= pairs[at]!;
+    into[at + 1]! |= pairs[at + 1]!;
+    into[at + 2]! |= pairs[at + 2]!;
+    into[at + 3]! |= pairs[at + 3]!;
+  }
 }
 
-/** Takes three sets at a pass, since the loop itself costs more than reading another word. */
 export function intersect(bits: Bitset, others: Bitset[], { from, to }: Words = allWords(bits)): void {
   const into = inPairs(bits);
-  for (let next = 0; next < others.length; next += 3) {
-    const a = inPairs(others[next]!);
-    const b = others[next + 1] ? inPairs(others[next + 1]!) : a;
-    const c = others[next + 2] ? inPairs(others[next + 2]!) : a;
-    for (let pair = from >>> 1, end = (to + 1) >>> 1; pair < end; pair++) into[pair]! &= a[pair]! & b[pair]! & c[pair]!;
+  for (const other of others) {
+    const pairs = inPairs(other);
+    for (let at = from >> 1, end = to >> 1; at < end; at += 4) {
+      into[at]! &= pairs[at]!;
+      into[at + 1]! &= pairs[at + 1]!;
+      into[at + 2]! &= pairs[at + 2]!;
+      into[at + 3]! &= pairs[at + 3]!;
+    }
   }
 }
 
+function onesIn(word: number): number {
+  const twos = (word - ((word >>> 1) & 0x55555555)) | 0;
+  const fours = (twos & 0x33333333) + ((twos >>> 2) & 0x33333333);
+  return Math.imul((fours + (fours >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
+
+const carryOf = (a: number, b: number, c: number): number => (a & b) | ((a ^ b) & c);
+
+/** Harley and Seal's method: words are added bit by bit, and only the carries that are worth four are counted. */
 export function countBits(bits: Bitset, { from, to }: Words = allWords(bits)): number {
-  let count = 0;
-  for (let word = from | 0, end = to | 0; word < end; word++) {
-    let sums = bits[word]!;
-    sums -= (sums >>> 1) & 0x55555555;
-    sums = (sums & 0x33333333) + ((sums >>> 2) & 0x33333333);
-    count += Math.imul((sums + (sums >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+  let ones = 0;
+  let twos = 0;
+  let fours = 0;
+  for (let word = from | 0, end = to | 0; word < end; word += 4) {
+    const first = carryOf(ones, bits[word]!, bits[word + 1]!);
+    ones ^= bits[word]! ^ bits[word + 1]!;
+    const second = carryOf(ones, bits[word + 2]!, bits[word + 3]!);
+    ones ^= bits[word + 2]! ^ bits[word + 3]!;
+    fours += onesIn(carryOf(twos, first, second));
+    twos ^= first ^ second;
   }
-  return count;
+  return 4 * fours + 2 * onesIn(twos) + onesIn(ones);
 }
 
 export function listBits(bits: Bitset): Int32Array {
@@ -70,8 +92,8 @@ export function listBits(bits: Bitset): Int32Array {
 }
 
 /** The first member at or after a position, or -1. */
-export function bitFrom(bits: Bitset, position: number): number {
-  for (let word = position >>> 5, mask = -1 << position; word < bits.length; word++, mask = -1) {
+export function bitFrom(bits: Bitset, position: number, { to }: Words = allWords(bits)): number {
+  for (let word = position >>> 5, mask = -1 << position; word < to; word++, mask = -1) {
     const found = bits[word]! & mask;
     if (found !== 0) return word * 32 + 31 - Math.clz32(found & -found);
   }
@@ -79,8 +101,8 @@ export function bitFrom(bits: Bitset, position: number): number {
 }
 
 /** The last member before a position, or -1. */
-export function bitBefore(bits: Bitset, position: number): number {
-  for (let word = (position - 1) >> 5, mask = -1 >>> (31 - ((position - 1) & 31)); word >= 0; word--, mask = -1) {
+export function bitBefore(bits: Bitset, position: number, { from }: Words): number {
+  for (let word = (position - 1) >> 5, mask = -1 >>> (31 - ((position - 1) & 31)); word >= from; word--, mask = -1) {
     const found = bits[word]! & mask;
     if (found !== 0) return word * 32 + 31 - Math.clz32(found);
   }

@@ -60,7 +60,7 @@ function uniteInto(bits: Bitset, holders: Holders[], words: Words): Bitset {
   return bits;
 }
 
-/** Finds the listings that meet conditions, as positions in price order, 64 at a step. */
+/** Finds the listings that meet conditions, as positions in price order, 256 at a step. */
 export class FacetIndex {
   private readonly bits: Bitset;
 

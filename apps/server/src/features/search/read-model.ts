@@ -16,7 +16,6 @@ import { Tallies } from './tallies';
 const FOLLOW_EVERY_MS = 500;
 const OPENING = Buffer.from('{"items":[');
 const decoder = new TextDecoder();
-const NO_CARD = Buffer.alloc(0);
 
 interface State {
   revision: number;
@@ -154,7 +153,10 @@ export class ReadModel implements ListingSearch {
 }
 
 function pageOfCards(cards: Uint8Array[], total: number, nextCursor: string | null): Buffer {
-  const last = cards.pop()?.subarray(0, -1) ?? NO_CARD;
-  const closing = Buffer.from(`],"total":${total},"nextCursor":${JSON.stringify(nextCursor)}}`);
-  return Buffer.concat([OPENING, ...cards, last, closing]);
+  const closing = `],"total":${total},"nextCursor":${JSON.stringify(nextCursor)}}`;
+  // The closing goes over the last card's comma.
+  const closingAt = cards.reduce((sum, card) => sum + card.length, OPENING.length - Math.sign(cards.length));
+  const page = Buffer.concat([OPENING, ...cards], closingAt + closing.length);
+  page.write(closing, closingAt, 'latin1');
+  return page;
 }

@@ -2,9 +2,9 @@ import { conditionsOf, meetsConditions, type Conditions } from '@haabaan/core/fi
 import type { ListingFilters, Sort } from '@haabaan/core/filters';
 import { eachGently } from '../../breathe';
 import type { MatchedPins } from '../../services';
-import { bitBefore, bitFrom, countBits, hasBit, listBits, type Bitset } from './bitset';
+import { bitBefore, bitFrom, countBits, hasBit, listBits } from './bitset';
 import { cheapestFirst, compareKeys, oldestFirst, type Entry, type SortKey } from './entry';
-import { FacetIndex } from './facet-index';
+import { FacetIndex, type Matches } from './facet-index';
 import { countLeading, mergeSorted, sortGently } from './sorted';
 
 export interface PageRequest {
@@ -73,25 +73,25 @@ export class Snapshot {
 
   page(filters: ListingFilters, request: PageRequest): { found: Entry[]; total: number } {
     const conditions = conditionsOf(filters);
-    const { bits: matches, words } = this.index.match(conditions);
-    const total = countBits(matches, words);
+    const matches = this.index.match(conditions);
+    const total = countBits(matches.bits, matches.words);
     if (total === 0) return { found: [], total };
     const found =
       request.sort === 'newest' ? this.newest(matches, total, request) : this.priced(matches, conditions, request);
     return { found, total };
   }
 
-  private newest(matches: Bitset, total: number, { after, limit }: PageRequest): Entry[] {
+  private newest({ bits, words }: Matches, total: number, { after, limit }: PageRequest): Entry[] {
     const { byAge, positionOfAge, ageOfPosition } = this;
     const end = after ? countLeading(byAge, (entry) => compareKeys(ageKey(entry), after) < 0) : byAge.length;
     const ages: number[] = [];
     if (total * total * WALK_ADVANTAGE > limit * byAge.length) {
       for (let age = end - 1; age >= 0 && ages.length < limit; age--) {
-        if (hasBit(matches, positionOfAge[age]!)) ages.push(age);
+        if (hasBit(bits, positionOfAge[age]!)) ages.push(age);
       }
     } else {
       // With few matches it is quicker to keep the newest of them than to walk past everything else.
-      for (let at = bitFrom(matches, 0); at >= 0; at = bitFrom(matches, at + 1)) {
+      for (let at = bitFrom(bits, words.from * 32, words); at >= 0; at = bitFrom(bits, at + 1, words)) {
         const age = ageOfPosition[at]!;
         if (age >= end || (ages.length === limit && age < ages[limit - 1]!)) continue;
         let slot = Math.min(ages.length, limit - 1);
@@ -102,13 +102,13 @@ export class Snapshot {
     return ages.map((age) => byAge[age]!);
   }
 
-  private priced(matches: Bitset, conditions: Conditions, request: PageRequest): Entry[] {
+  private priced({ bits, words }: Matches, conditions: Conditions, request: PageRequest): Entry[] {
     const { sort, after, limit, repriced } = request;
     const rising = sort === 'price_asc';
     const inOrder = (a: SortKey, b: SortKey): number => (rising ? compareKeys(a, b) : compareKeys(b, a));
     const isAhead = (key: SortKey): boolean => !after || inOrder(key, after) > 0;
-    const step = (at: number): number => (rising ? bitFrom(matches, at + 1) : bitBefore(matches, at));
-    const edge = rising ? 0 : this.byPrice.length;
+    const step = (at: number): number => (rising ? bitFrom(bits, at + 1, words) : bitBefore(bits, at, words));
+    const edge = (rising ? words.from : words.to) * 32;
     const boundary = after ? countLeading(this.byPrice, (entry) => isAhead(priceKey(entry)) !== rising) : edge;
 
     const found: Entry[] = [];
