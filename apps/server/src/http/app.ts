@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import cookie from '@fastify/cookie';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import {
@@ -34,7 +33,6 @@ export async function buildApp(services: Services, features: Feature[]): Promise
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler).setErrorHandler(answerError);
 
   app.addHook('onRequest', sendSecurityHeaders(settings));
-  await app.register(cookie);
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
