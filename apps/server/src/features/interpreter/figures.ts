@@ -57,7 +57,9 @@ function readOne(tokens: Token[], at: number): Figure | undefined {
     const labelled = isAny(tokens[at - 1], 'bedrooms') && !isAny(tokens[at - 2], 'number');
     if (unit === 'other' && beforeNumber && labelled) break;
     if (unit === 'baht' && beforeNumber && figure.low < LEAST_PRICE) break;
-    const odd = figure.scale > 1 && tokens[figure.to - 1]!.end === token.start && ODD_SHARES.get(token.text);
+    // After a space only กว่า still belongs to the sum. The others begin phrases of their own.
+    const attached = token.text === 'กว่า' || tokens[figure.to - 1]!.end === token.start;
+    const odd = figure.scale > 1 && attached && ODD_SHARES.get(token.text);
     if (unit) figure.unit = unit;
     else if (odd && !(beforeNumber && tokens[figure.to + 1]!.start === token.end))
       [figure.low, figure.high] = [figure.low + odd[0] * figure.scale, figure.low + odd[1] * figure.scale];
