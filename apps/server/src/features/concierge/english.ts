@@ -1,7 +1,8 @@
 import type { Phrasebook } from './phrasebook';
 
 const ORDERS = { newest: 'newest', price_asc: 'cheapest', price_desc: 'highest priced' };
-const counted = (count: number | string, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
+const counted = (count: number | string, noun: string, nouns = `${noun}s`): string =>
+  `${count} ${count === 1 ? noun : nouns}`;
 
 export const ENGLISH: Phrasebook = {
   types: {
@@ -43,7 +44,7 @@ export const ENGLISH: Phrasebook = {
   having: (things) => ` with ${things}`,
   upTo: (amount) => `up to ${amount}`,
   atLeast: (amount) => `at least ${amount}`,
-  found: (wanted, total) => `I found ${total} ${total === 1 ? 'match' : 'matches'} for ${wanted}.`,
+  found: (wanted, total) => `I found ${counted(total, 'match', 'matches')} for ${wanted}.`,
   showing: (count, order) => `Here ${count === 1 ? 'is the' : `are the ${count}`} ${ORDERS[order]}.`,
   nothing: (wanted) => `I found nothing matching: no ${wanted}.`,
   noMore: 'I found nothing else matching. That was all of them.',
